@@ -1,0 +1,16 @@
+/** Equivalent of `Map.groupBy`, which Hermes lacks. Each group keeps the order of `items`. */
+export const groupItems = <Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
+
+export const splitIntoChunks = <Item>(items: readonly Item[], chunkSize: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );

@@ -1,0 +1,28 @@
+export const MARKED_STATUSES = ['P', 'A', 'L', 'E'] as const;
+export const STATUSES = [...MARKED_STATUSES, 'Unmarked'] as const;
+
+export type MarkedStatus = (typeof MARKED_STATUSES)[number];
+export type Status = (typeof STATUSES)[number];
+export type BulkStatus = 'P' | 'A';
+export type StatusCounts = Record<Status, number>;
+
+export const STATUS_NAMES: Record<Status, string> = {
+  P: 'Present',
+  A: 'Absent',
+  L: 'Late',
+  E: 'Excused',
+  Unmarked: 'Unmarked',
+};
+
+export const createStatusCounts = (): StatusCounts => ({ P: 0, A: 0, L: 0, E: 0, Unmarked: 0 });
+
+export const getTapCycle = (settings: { statusOrder: MarkedStatus[]; excusedEnabled: boolean }): MarkedStatus[] =>
+  settings.statusOrder.filter((status) => status !== 'E' || settings.excusedEnabled);
+
+/** Returns the status after one tap. The last status of `cycle`, and any status outside it, leads to the first. */
+export const getNextStatus = (current: Status, cycle: readonly MarkedStatus[]): MarkedStatus => {
+  const currentIndex = cycle.findIndex((status) => status === current);
+  const next = cycle[(currentIndex + 1) % cycle.length];
+  if (!next) throw new Error('cycle must contain at least one status');
+  return next;
+};
