@@ -1,0 +1,23 @@
+import type { SqlClient } from '../../clients/sqlClient';
+import type { Repositories } from '../../repositories';
+import { createCourseRepository } from './createCourseRepository';
+import { createLayoutRepository } from './createLayoutRepository';
+import { createMarkEventRepository } from './createMarkEventRepository';
+import { createMarkRepository } from './createMarkRepository';
+import { createParticipantRepository } from './createParticipantRepository';
+import { createSectionRepository } from './createSectionRepository';
+import { createSessionRepository } from './createSessionRepository';
+import { createStudentRepository } from './createStudentRepository';
+import { createWriteQueue } from './createWriteQueue';
+
+export const createRepositories = (sqlClient: SqlClient): Repositories => ({
+  courseRepository: createCourseRepository(sqlClient),
+  layoutRepository: createLayoutRepository(sqlClient),
+  markEventRepository: createMarkEventRepository(sqlClient),
+  markRepository: createMarkRepository(sqlClient),
+  participantRepository: createParticipantRepository(sqlClient),
+  sectionRepository: createSectionRepository(sqlClient),
+  sessionRepository: createSessionRepository(sqlClient),
+  studentRepository: createStudentRepository(sqlClient),
+  writeQueue: createWriteQueue(sqlClient),
+});

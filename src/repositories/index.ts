@@ -1,0 +1,21 @@
+import type { CourseRepository } from './courseRepository';
+import type { LayoutRepository } from './layoutRepository';
+import type { MarkEventRepository } from './markEventRepository';
+import type { MarkRepository } from './markRepository';
+import type { ParticipantRepository } from './participantRepository';
+import type { SectionRepository } from './sectionRepository';
+import type { SessionRepository } from './sessionRepository';
+import type { StudentRepository } from './studentRepository';
+import type { WriteQueue } from './writeQueue';
+
+export type Repositories = {
+  courseRepository: CourseRepository;
+  layoutRepository: LayoutRepository;
+  markEventRepository: MarkEventRepository;
+  markRepository: MarkRepository;
+  participantRepository: ParticipantRepository;
+  sectionRepository: SectionRepository;
+  sessionRepository: SessionRepository;
+  studentRepository: StudentRepository;
+  writeQueue: WriteQueue;
+};
