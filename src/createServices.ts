@@ -4,6 +4,7 @@ import { prepareDatabase } from './infrastructures/sqlite/migrations';
 import type { Services } from './usecases';
 import { createAttendanceService } from './usecases/attendanceService';
 import { createChartService } from './usecases/chartService';
+import { createCourseOverviewService } from './usecases/courseOverviewService';
 import { createCourseService } from './usecases/courseService';
 import { createHapticService } from './usecases/hapticService';
 import { createLayoutService } from './usecases/layoutService';
@@ -24,6 +25,7 @@ export const createServices = async ({ sqlClient, ...clients }: Clients): Promis
   return {
     attendanceService: createAttendanceService(dependencies),
     chartService: createChartService(dependencies),
+    courseOverviewService: createCourseOverviewService(dependencies),
     courseService: createCourseService(dependencies),
     hapticService: createHapticService(dependencies),
     layoutService: createLayoutService(dependencies),

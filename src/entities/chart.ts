@@ -3,7 +3,7 @@ import type { StatusEvent } from './markEvent';
 import type { CourseSection } from './section';
 import type { Session } from './session';
 import { createStatusCounts, type Status, type StatusCounts } from './status';
-import type { Student } from './student';
+import { compareStudents, type Student } from './student';
 
 /** A student as part of one session: `seatNo` is their seat in that session. */
 export type Participant = Student & { status: Status };
@@ -27,3 +27,7 @@ export const countStatuses = (participants: readonly Participant[]): StatusCount
   for (const participant of participants.filter(isCounted)) counts[participant.status] += 1;
   return counts;
 };
+
+/** The participants shown in the tray under the chart, in alphabetical order. */
+export const listUnseatedParticipants = (participants: readonly Participant[]): Participant[] =>
+  participants.filter((participant) => participant.seatNo === null).sort(compareStudents);

@@ -14,3 +14,10 @@ export const splitIntoChunks = <Item>(items: readonly Item[], chunkSize: number)
   Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
+
+/** `generateFraction` returns random numbers, like `Math.random`. */
+export const shuffleItems = <Item>(items: readonly Item[], generateFraction: () => number): Item[] =>
+  items
+    .map((item) => ({ item, sortKey: generateFraction() }))
+    .sort((left, right) => left.sortKey - right.sortKey)
+    .map(({ item }) => item);

@@ -24,12 +24,12 @@ export type StatusEvent = EventHeader & {
 
 export type NoteEvent = EventHeader & { kind: 'Note'; studentId: StudentId; from: string; to: string };
 
-/** `to` is the typed arrival time, or null when the typed time was cleared. */
+/** A typed arrival time. */
 export type ArrivalEvent = EventHeader & {
   kind: 'Arrival';
   studentId: StudentId;
   from: Instant | null;
-  to: Instant | null;
+  to: Instant;
 };
 
 /** End or Reopen. */

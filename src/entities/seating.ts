@@ -25,3 +25,10 @@ export const remapSeats = (previous: Layout | null, next: Layout, students: Stud
     return seatNo === student.seatNo ? [] : [{ studentId: student.id, seatNo }];
   });
 };
+
+/** Lists the seated students whose cell is no longer a seat in `next`. */
+export const listDisplacedStudents = (previous: Layout | null, next: Layout, students: Student[]): Student[] => {
+  const unseatings = remapSeats(previous, next, students).filter(({ seatNo }) => seatNo === null);
+  const displacedIds = new Set(unseatings.map(({ studentId }) => studentId));
+  return students.filter((student) => displacedIds.has(student.id));
+};

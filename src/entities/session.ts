@@ -1,5 +1,5 @@
 import type { LayoutId, SectionId, SessionId } from './ids';
-import type { Instant, LocalDate } from './time';
+import { type ClockFormat, formatFullDate, formatTime, type Instant, type LocalDate } from './time';
 
 export type SessionState = 'Open' | 'Closed';
 
@@ -21,3 +21,7 @@ export const isOpenSession = (session: Session): boolean => session.state === 'O
 /** A past session no longer follows changes to its section's room, seating or roster. */
 export const isPastSession = (session: Session, today: LocalDate): boolean =>
   session.hasSnapshot || session.date < today;
+
+/** "Tue 12 Jan 2027 · 09:00" */
+export const formatSessionStart = (session: Session, clock: ClockFormat): string =>
+  `${formatFullDate(session.date)} · ${formatTime(session.startedAt, clock)}`;

@@ -26,3 +26,7 @@ export const getNextStatus = (current: Status, cycle: readonly MarkedStatus[]): 
   if (!next) throw new Error('cycle must contain at least one status');
   return next;
 };
+
+/** "15 Present, 2 Absent, 1 Late, 0 Excused" */
+export const formatStatusTotals = (totals: Record<MarkedStatus, number>): string =>
+  MARKED_STATUSES.map((status) => `${totals[status]} ${STATUS_NAMES[status]}`).join(', ');

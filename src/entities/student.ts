@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { SectionId, StudentId } from './ids';
-import { compareText, createTextSchema } from './text';
+import { compareText, createTextSchema, foldText } from './text';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_STUDENT_NUMBER_LENGTH = 100;
@@ -18,6 +18,8 @@ export type Student = {
   /** Removal is a soft delete: the record stays for past charts and exports. */
   isRemoved: boolean;
 };
+
+export type StudentDetails = Pick<Student, 'fullName' | 'studentNumber' | 'email'>;
 
 export const isEmailAddress = (text: string): boolean => text.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(text);
 
@@ -40,3 +42,22 @@ export const compareStudents = (left: Student, right: Student): number =>
 
 export const formatStudentName = (student: Student): string =>
   student.isRemoved ? `${student.fullName} (removed)` : student.fullName;
+
+/** Returns the students whose name or number contains every word of `query`, ignoring case and accents. */
+export const searchStudents = <Item extends Student>(students: readonly Item[], query: string): readonly Item[] => {
+  const words = foldText(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  if (words.length === 0) return students;
+  return students.filter((student) => {
+    const searchableText = foldText(`${student.fullName} ${student.studentNumber}`);
+    return words.every((word) => searchableText.includes(word));
+  });
+};
+
+/** Names at most `maxCount` students. Semicolons separate them, because a name may contain a comma. */
+export const formatStudentList = (students: readonly StudentDetails[], maxCount: number = Infinity): string => {
+  const names = students.slice(0, maxCount).map((student) => student.fullName);
+  const omittedCount = students.length - names.length;
+  return names.join('; ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+};

@@ -55,3 +55,11 @@ export const createInstant = (date: LocalDate, minuteOfDay: number, utcOffsetMin
   epochSeconds: parseLocalDate(date).unix() + (minuteOfDay - utcOffsetMinutes) * 60,
   utcOffsetMinutes,
 });
+
+export const getMinuteOfDay = (instant: Instant): number => {
+  const wallClock = toWallClock(instant);
+  return wallClock.hour() * 60 + wallClock.minute();
+};
+
+/** "12 Jan 2027" */
+export const formatDateWithYear = (date: LocalDate): string => parseLocalDate(date).format('D MMM YYYY');

@@ -22,8 +22,7 @@ export type AttendanceService = {
   undoLastAction: (sessionId: SessionId) => Promise<StatusEvent[]>;
   editStatus: (key: MarkKey, status: Status, reason?: string) => Promise<StatusEvent[]>;
   editNote: (key: MarkKey, note: string) => Promise<void>;
-  /** A null `minuteOfDay` clears the typed time, so that the automatic one applies again. */
-  editArrival: (key: MarkKey, minuteOfDay: number | null) => Promise<void>;
+  editArrival: (key: MarkKey, minuteOfDay: number) => Promise<void>;
 };
 
 type MarkContext = { batch: WriteBatch; history: SessionHistory; mark: MarkState; at: Instant };
@@ -113,8 +112,8 @@ export const createAttendanceService = (
 
     editArrival: (key, minuteOfDay) =>
       enqueueMarkWrite(key, ({ batch, history, mark, at }) => {
-        const to = minuteOfDay === null ? null : resolveTypedArrival(minuteOfDay, history.session.startedAt);
-        if (to?.epochSeconds === findTypedArrival(history.events)?.epochSeconds) return;
+        const to = resolveTypedArrival(minuteOfDay, history.session.startedAt);
+        if (to.epochSeconds === findTypedArrival(history.events)?.epochSeconds) return;
         historyWriter.recordEvents(batch, history, [
           { ...key, kind: 'Arrival', id: randomSource.generateId(), at, from: mark.arrivalTime, to },
         ]);

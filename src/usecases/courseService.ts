@@ -1,18 +1,16 @@
-import { groupItems } from '../entities/collections';
 import { type CourseInput, courseInputSchema } from '../entities/course';
 import type { CourseId, SectionId } from '../entities/ids';
 import { type CourseSection, type Section, type SectionInput, sectionInputSchema } from '../entities/section';
 import { type AbsenceRules, absenceRulesSchema } from '../entities/standing';
-import { compareText } from '../entities/text';
 import type { WriteBatch } from '../repositories/writeQueue';
 import type { Dependencies } from './dependencies';
 
 export type CourseService = {
-  /** Newest course first, then by section label. */
-  listCourseSections: () => Promise<CourseSection[]>;
   getCourseSection: (sectionId: SectionId) => Promise<CourseSection>;
   addCourse: (input: CourseInput, firstSection: SectionInput) => Promise<CourseSection>;
   addSection: (courseId: CourseId, input: SectionInput) => Promise<Section>;
+  editCourse: (courseId: CourseId, input: CourseInput) => Promise<void>;
+  editSection: (sectionId: SectionId, input: SectionInput) => Promise<void>;
   setAbsenceRules: (sectionId: SectionId, rules: AbsenceRules) => Promise<void>;
   /** Sets only the fields present in `rules`. */
   applyAbsenceRulesToAllSections: (rules: Partial<AbsenceRules>) => Promise<void>;
@@ -59,17 +57,6 @@ export const createCourseService = ({
     });
 
   return {
-    listCourseSections: () =>
-      writeQueue.enqueueRead(async () => {
-        const courses = await courseRepository.listCourses();
-        const sections = await sectionRepository.listSections();
-        sections.sort((left, right) => compareText(left.label, right.label));
-        const sectionsByCourse = groupItems(sections, (section) => section.courseId);
-        return courses.flatMap((course) =>
-          (sectionsByCourse.get(course.id) ?? []).map((section) => ({ course, section })),
-        );
-      }),
-
     getCourseSection: async (sectionId) => {
       const section = await sectionRepository.getSection(sectionId);
       return { section, course: await courseRepository.getCourse(section.courseId) };
@@ -84,6 +71,13 @@ export const createCourseService = ({
       }),
 
     addSection: (courseId, input) => writeQueue.enqueueWrite((batch) => insertSection(batch, courseId, input)),
+
+    editCourse: (courseId, input) =>
+      writeQueue.enqueueWrite((batch) =>
+        courseRepository.updateCourse(batch, courseId, courseInputSchema.parse(input)),
+      ),
+
+    editSection: async (sectionId, input) => updateSection(sectionId, sectionInputSchema.parse(input)),
 
     setAbsenceRules: async (sectionId, rules) => updateSection(sectionId, absenceRulesSchema.parse(rules)),
 

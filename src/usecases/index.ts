@@ -1,5 +1,6 @@
 import type { AttendanceService } from './attendanceService';
 import type { ChartService } from './chartService';
+import type { CourseOverviewService } from './courseOverviewService';
 import type { CourseService } from './courseService';
 import type { HapticService } from './hapticService';
 import type { LayoutService } from './layoutService';
@@ -12,6 +13,7 @@ import type { StandingService } from './standingService';
 export type Services = {
   attendanceService: AttendanceService;
   chartService: ChartService;
+  courseOverviewService: CourseOverviewService;
   courseService: CourseService;
   hapticService: HapticService;
   layoutService: LayoutService;

@@ -6,7 +6,6 @@ import type { Dependencies } from './dependencies';
 import { createSectionWriter, type SectionWriterDependencies } from './shared/sectionWriter';
 
 export type LayoutService = {
-  findLayout: (sectionId: SectionId) => Promise<Layout | null>;
   /** Students keep their cell. Those whose cell is no longer a seat are unseated. */
   saveLayout: (sectionId: SectionId, layout: Layout) => Promise<void>;
 };
@@ -19,11 +18,6 @@ export const createLayoutService = (
   const { enqueueSectionWrite } = createSectionWriter(dependencies);
 
   return {
-    findLayout: async (sectionId) => {
-      const section = await sectionRepository.getSection(sectionId);
-      return layoutRepository.findLayout(section.layoutId);
-    },
-
     saveLayout: (sectionId, layout) =>
       enqueueSectionWrite(sectionId, async (batch) => {
         if (listSeats(layout).length === 0) throw createUserError('The room needs at least one seat.');

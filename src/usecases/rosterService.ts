@@ -1,8 +1,9 @@
 import type { SectionId, StudentId } from '../entities/ids';
 import {
-  compareStudents,
+  formatStudentName,
   getStudentNumberKey,
   type Student,
+  type StudentDetails,
   type StudentInput,
   studentInputSchema,
 } from '../entities/student';
@@ -11,14 +12,21 @@ import { createEnrollmentWriter, type EnrollmentWriterDependencies } from './sha
 import { createSectionWriter, type SectionWriterDependencies } from './shared/sectionWriter';
 
 export type RosterService = {
-  /** Alphabetical, without removed students. */
-  listRoster: (sectionId: SectionId) => Promise<Student[]>;
   /** The number of sessions that a student who joins now has missed. */
   countPastSessions: (sectionId: SectionId) => Promise<number>;
   /** Revives a removed student with the same student number instead of creating a second record. */
   addStudent: (sectionId: SectionId, input: StudentInput, options: { excusePastSessions: boolean }) => Promise<Student>;
+  editStudent: (sectionId: SectionId, studentId: StudentId, input: StudentInput) => Promise<void>;
   removeStudent: (sectionId: SectionId, studentId: StudentId) => Promise<void>;
 };
+
+const parseStudentDetails = (input: StudentInput): StudentDetails => {
+  const details = studentInputSchema.parse(input);
+  return { ...details, email: details.email || null };
+};
+
+const createDuplicateNumberError = (owner: Student): Error =>
+  createUserError(`${formatStudentName(owner)} already has this student ID.`);
 
 export const createRosterService = (
   dependencies: SectionWriterDependencies & EnrollmentWriterDependencies,
@@ -34,28 +42,16 @@ export const createRosterService = (
   };
 
   return {
-    listRoster: async (sectionId) => {
-      const students = await studentRepository.listStudents(sectionId);
-      return students.filter((student) => !student.isRemoved).sort(compareStudents);
-    },
-
     countPastSessions: async (sectionId) => (await listPastSessions(sectionId)).length,
 
     addStudent: (sectionId, input, { excusePastSessions }) =>
       enqueueSectionWrite(sectionId, async (batch, pastSessions) => {
-        const { fullName, studentNumber, email } = studentInputSchema.parse(input);
-        const existing = await findStudentByNumber(sectionId, studentNumber);
-        if (existing && !existing.isRemoved) throw createUserError(`${existing.fullName} already has this student ID.`);
+        const details = parseStudentDetails(input);
+        const existing = await findStudentByNumber(sectionId, details.studentNumber);
+        if (existing && !existing.isRemoved) throw createDuplicateNumberError(existing);
         const id = existing?.id ?? randomSource.generateId<StudentId>();
-        const student = {
-          id,
-          sectionId,
-          fullName,
-          studentNumber,
-          email: email || null,
-          seatNo: null,
-          isRemoved: false,
-        };
+        const email = details.email ?? existing?.email ?? null;
+        const student = { ...details, id, sectionId, email, seatNo: null, isRemoved: false };
         await enrollStudents(batch, {
           sectionId,
           newStudents: existing ? [] : [student],
@@ -63,6 +59,14 @@ export const createRosterService = (
           sessionsToExcuse: excusePastSessions ? pastSessions : [],
         });
         return student;
+      }),
+
+    editStudent: (sectionId, studentId, input) =>
+      enqueueSectionWrite(sectionId, async (batch) => {
+        const details = parseStudentDetails(input);
+        const existing = await findStudentByNumber(sectionId, details.studentNumber);
+        if (existing && existing.id !== studentId) throw createDuplicateNumberError(existing);
+        studentRepository.updateStudent(batch, { ...(await studentRepository.getStudent(studentId)), ...details });
       }),
 
     removeStudent: (sectionId, studentId) =>

@@ -9,12 +9,14 @@ import { createHistoryWriter, type HistoryWriterDependencies } from './shared/hi
 
 export type SessionSummary = { session: Session; counts: StatusCounts };
 
+/** The latest open session of today (`current`) and of any other date (`older`). */
+export type OpenSessions = { current?: Session; older?: Session };
+
 export type SessionService = {
   getToday: () => LocalDate;
   /** Newest first. */
   listSessionSummaries: (sectionId: SectionId) => Promise<SessionSummary[]>;
-  /** Oldest first. */
-  listOpenSessions: (sectionId: SectionId) => Promise<Session[]>;
+  findOpenSessions: (sectionId: SectionId) => Promise<OpenSessions>;
   /** Resolves with today's open session, which is created if there is none. */
   startSession: (sectionId: SectionId) => Promise<SessionId>;
   addPastSession: (sectionId: SectionId, date: LocalDate, minuteOfDay: number) => Promise<SessionId>;
@@ -32,8 +34,16 @@ export const createSessionService = (
   const { sessionRepository, studentRepository, writeQueue } = dependencies;
   const historyWriter = createHistoryWriter(dependencies);
 
-  const listOpenSessions = async (sectionId: SectionId): Promise<Session[]> =>
-    (await sessionRepository.listSessions(sectionId)).filter(isOpenSession);
+  const getToday = (): LocalDate => getLocalDate(clock.getCurrentInstant());
+
+  const findOpenSessions = async (sectionId: SectionId): Promise<OpenSessions> => {
+    const openSessions = (await sessionRepository.listSessions(sectionId)).filter(isOpenSession).reverse();
+    const today = getToday();
+    return {
+      current: openSessions.find((session) => session.date === today),
+      older: openSessions.find((session) => session.date !== today),
+    };
+  };
 
   const insertSession = (batch: WriteBatch, sectionId: SectionId, startedAt: Instant): SessionId => {
     const id = randomSource.generateId<SessionId>();
@@ -49,9 +59,8 @@ export const createSessionService = (
   };
 
   return {
-    getToday: () => getLocalDate(clock.getCurrentInstant()),
-
-    listOpenSessions,
+    getToday,
+    findOpenSessions,
 
     listSessionSummaries: (sectionId) =>
       writeQueue.enqueueRead(async () => {
@@ -64,10 +73,8 @@ export const createSessionService = (
 
     startSession: (sectionId) =>
       writeQueue.enqueueWrite(async (batch) => {
-        const now = clock.getCurrentInstant();
-        const openSessions = await listOpenSessions(sectionId);
-        const latestToday = openSessions.filter((session) => session.date === getLocalDate(now)).pop();
-        return latestToday?.id ?? insertSession(batch, sectionId, now);
+        const { current } = await findOpenSessions(sectionId);
+        return current?.id ?? insertSession(batch, sectionId, clock.getCurrentInstant());
       }),
 
     addPastSession: (sectionId, date, minuteOfDay) =>
@@ -77,8 +84,7 @@ export const createSessionService = (
           throw createUserError('That time is still to come. Choose an earlier date or time.');
         }
         // A past session keeps the roster it was created with, so an empty one could never be marked.
-        const students = await studentRepository.listStudents(sectionId);
-        if (students.every((student) => student.isRemoved)) {
+        if ((await studentRepository.countStudents(sectionId)) === 0) {
           throw createUserError('Add students to the roster before you add a past session.');
         }
         return insertSession(batch, sectionId, startedAt);

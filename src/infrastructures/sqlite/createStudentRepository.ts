@@ -19,6 +19,11 @@ export const createStudentRepository = (sqlClient: SqlClient): StudentRepository
     return rows.map(toStudent);
   },
 
+  countStudents: async (sectionId) => {
+    const sql = 'SELECT COUNT(*) AS student_count FROM students WHERE section_id = ? AND is_removed = 0';
+    return (await querySingleRow<{ student_count: number }>(sqlClient, sql, [sectionId])).student_count;
+  },
+
   getStudent: async (id) =>
     toStudent(await querySingleRow<StudentRow>(sqlClient, 'SELECT * FROM students WHERE id = ?', [id])),
 

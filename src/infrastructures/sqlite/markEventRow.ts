@@ -19,11 +19,9 @@ export type MarkEventRow = CommonColumns &
   (
     | { kind: 'Status'; student_id: StudentId; from_value: Status; to_value: Status }
     | { kind: 'Note'; student_id: StudentId; from_value: string; to_value: string }
-    | { kind: 'Arrival'; student_id: StudentId; from_value: string | null; to_value: string | null }
+    | { kind: 'Arrival'; student_id: StudentId; from_value: string | null; to_value: string }
     | { kind: 'State'; student_id: null; from_value: SessionState; to_value: SessionState }
   );
-
-const parseArrival = (json: string | null): Instant | null => (json === null ? null : JSON.parse(json));
 
 const serializeValue = (value: string | Instant | null): string | null =>
   value === null || typeof value === 'string' ? value : JSON.stringify(value);
@@ -51,8 +49,8 @@ export const toMarkEvent = (row: MarkEventRow): MarkEvent => {
         ...header,
         kind: row.kind,
         studentId: row.student_id,
-        from: parseArrival(row.from_value),
-        to: parseArrival(row.to_value),
+        from: row.from_value === null ? null : JSON.parse(row.from_value),
+        to: JSON.parse(row.to_value),
       };
     case 'State':
       return { ...header, kind: row.kind, studentId: null, from: row.from_value, to: row.to_value };

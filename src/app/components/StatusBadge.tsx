@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import type { Status } from '../../entities/status';
+import { usePalette } from '../contexts/PaletteContext';
+
+export const StatusBadge = ({ status }: { status: Status }): ReactNode => {
+  const colors = usePalette().status[status];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.fill, borderColor: colors.border }]}>
+      <Text style={[styles.letter, { color: colors.text }]}>{status === 'Unmarked' ? '–' : status}</Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 24,
+    minHeight: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1,
+  },
+  letter: { fontSize: 13, fontWeight: '700' },
+});

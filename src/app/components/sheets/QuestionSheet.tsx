@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER } from '../../styles/metrics';
+import { ActionButton, type ActionButtonProps } from '../ActionButton';
+import { Paragraph } from '../Paragraph';
+import { ScrollContent } from '../ScrollContent';
+import { Sheet } from './Sheet';
+
+export type QuestionSheetProps = {
+  title: string;
+  message: string;
+  answers: ActionButtonProps[];
+  closeLabel?: string;
+  onClose: () => void;
+  /** Rendered between the message and the answers. */
+  children?: ReactNode;
+};
+
+export const QuestionSheet = ({ message, answers, children, ...sheetProps }: QuestionSheetProps): ReactNode => (
+  <Sheet {...sheetProps}>
+    <ScrollContent>
+      <Paragraph>{message}</Paragraph>
+      {children}
+      <View style={styles.answers}>
+        {answers.map((answer) => (
+          <ActionButton key={answer.label} {...answer} />
+        ))}
+      </View>
+    </ScrollContent>
+  </Sheet>
+);
+
+const styles = StyleSheet.create({ answers: { gap: 10, marginHorizontal: GUTTER, marginTop: 12 } });
