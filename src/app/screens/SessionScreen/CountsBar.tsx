@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { StatusTally } from '../../components/StatusTally';
+import { Touchable } from '../../components/Touchable';
+import { usePalette } from '../../contexts/PaletteContext';
+import type { ChartCache } from '../../queries/createChartCache';
+import { useChartSummary } from '../../queries/useChart';
+import { GUTTER } from '../../styles/metrics';
+
+export const CountsBar = ({
+  cache,
+  onUnmarkedPress,
+}: {
+  cache: ChartCache;
+  onUnmarkedPress: () => void;
+}): ReactNode => {
+  const palette = usePalette();
+  const { counts } = useChartSummary(cache);
+  const label = `${counts.Unmarked} unmarked`;
+
+  return (
+    <View style={[styles.bar, { borderColor: palette.line }]}>
+      <StatusTally totals={counts} />
+      {counts.Unmarked > 0 ? (
+        <Touchable accessibilityLabel={`${label}, go to the next`} onPress={onUnmarkedPress}>
+          <AppText variant="small" tone="accent">
+            {label}
+          </AppText>
+        </Touchable>
+      ) : (
+        <AppText variant="small" tone="secondary">
+          {label}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: GUTTER - 4,
+    borderBottomWidth: 1,
+  },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { STATUS_NAMES } from '../../../entities/status';
+import { formatCount } from '../../../entities/text';
+import { formatTimeWithSeconds } from '../../../entities/time';
+import { Banner } from '../../components/Banner';
+import { useServices } from '../../contexts/ServicesContext';
+import type { ChartCache } from '../../queries/createChartCache';
+import { useAction } from '../../queries/useAction';
+import { useChartSummary } from '../../queries/useChart';
+import { useSettings } from '../../queries/useSettings';
+
+export const LastActionBar = ({ cache }: { cache: ChartCache }): ReactNode => {
+  const { attendanceService } = useServices();
+  const { clock } = useSettings();
+  const { lastAction } = useChartSummary(cache);
+  const { runTask, errorMessage } = useAction('That could not be undone. Try again.');
+
+  const [event] = lastAction;
+  if (!event) return <Banner tone="secondary" message="Tap a seat to mark it. Hold it for details." />;
+
+  const subject =
+    lastAction.length === 1
+      ? cache.getParticipant(event.studentId).fullName
+      : formatCount(lastAction.length, 'student');
+  const description = `${subject} · ${STATUS_NAMES[event.to]} · ${formatTimeWithSeconds(event.at, clock)}`;
+  const undoAction = { label: 'Undo', onPress: () => runTask(() => attendanceService.undoLastAction(event.sessionId)) };
+
+  return (
+    <>
+      <Banner tone="error" message={errorMessage} />
+      {event.isUndo ? (
+        <Banner message={`Undone: ${description}`} />
+      ) : (
+        <Banner message={description} action={undoAction} />
+      )}
+    </>
+  );
+};
