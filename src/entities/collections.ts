@@ -21,3 +21,15 @@ export const shuffleItems = <Item>(items: readonly Item[], generateFraction: () 
     .map((item) => ({ item, sortKey: generateFraction() }))
     .sort((left, right) => left.sortKey - right.sortKey)
     .map(({ item }) => item);
+
+/** Returns the first item with the highest score. */
+export const findMaxItem = <Item>(items: readonly Item[], getScore: (item: Item) => number): Item | undefined => {
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.max(...scores))];
+};
+
+/** Returns the most frequent value, and the largest of them on a tie. */
+export const findMode = (values: readonly number[]): number | undefined => {
+  const groups = [...groupItems(values, (value) => value)].sort(([left], [right]) => right - left);
+  return findMaxItem(groups, ([, occurrences]) => occurrences.length)?.[0];
+};

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { isEmailAddress, MAX_EMAIL_LENGTH } from './emailAddress';
 import type { SectionId, StudentId } from './ids';
 import { compareText, createTextSchema, foldText } from './text';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_STUDENT_NUMBER_LENGTH = 100;
-export const MAX_EMAIL_LENGTH = 254;
 
 export type Student = {
   id: StudentId;
@@ -19,13 +19,19 @@ export type Student = {
   isRemoved: boolean;
 };
 
-export type StudentDetails = Pick<Student, 'fullName' | 'studentNumber' | 'email'>;
+export const STUDENT_FIELDS = ['fullName', 'studentNumber', 'email'] as const;
 
-export const isEmailAddress = (text: string): boolean => text.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(text);
+export type StudentDetails = Pick<Student, (typeof STUDENT_FIELDS)[number]>;
+
+/** Matches an ID that a spreadsheet rounded, such as `2.02E+11` or `2,02E+11`, but not an ID such as `21E1042`. */
+export const isScientificNotation = (text: string): boolean => /^\d+(?:[.,]\d+e\+?|e\+)\d+$/i.test(text);
 
 export const studentInputSchema = z.object({
   fullName: createTextSchema(MAX_NAME_LENGTH, 'Enter the student’s name'),
-  studentNumber: createTextSchema(MAX_STUDENT_NUMBER_LENGTH, 'Enter the student ID'),
+  studentNumber: createTextSchema(MAX_STUDENT_NUMBER_LENGTH, 'Enter the student ID').refine(
+    (studentNumber) => !isScientificNotation(studentNumber),
+    'A spreadsheet shortened this ID. Enter all its digits',
+  ),
   email: createTextSchema(MAX_EMAIL_LENGTH).refine(
     (email) => email === '' || isEmailAddress(email),
     'Enter an address like name@university.edu, or leave it empty',

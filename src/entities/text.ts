@@ -4,8 +4,22 @@ import { z } from 'zod';
 export const compareText: (left: string, right: string) => number = new Intl.Collator(undefined, { numeric: true })
   .compare;
 
-/** Trims and collapses white space (no-break and full-width included) and converts to NFC. */
-export const normalizeText = (text: string): string => text.replace(/\s+/g, ' ').trim().normalize('NFC');
+/** Printable ASCII words separated by single spaces, which `normalizeText` would not change. */
+const NORMALIZED_ASCII = /^(?:[!-~]+(?: [!-~]+){0,20})?$/;
+/** Control characters other than white space, the soft hyphen, zero-width spaces and direction marks. */
+// eslint-disable-next-line no-control-regex
+const INVISIBLE_CHARACTERS = /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+const MAX_DISPLAY_LENGTH = 80;
+
+/** Removes invisible characters, trims and collapses white space (no-break and full-width too), and converts to NFC. */
+export const normalizeText = (text: string): string =>
+  NORMALIZED_ASCII.test(text)
+    ? text
+    : text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim().normalize('NFC');
+
+/** Shortens unvalidated text for display. */
+export const truncateText = (text: string): string =>
+  text.length > MAX_DISPLAY_LENGTH ? `${text.slice(0, MAX_DISPLAY_LENGTH)}…` : text;
 
 /** Removes case and accents, for matching. */
 export const foldText = (text: string): string =>
