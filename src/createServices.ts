@@ -8,6 +8,7 @@ import { createCourseOverviewService } from './usecases/courseOverviewService';
 import { createCourseService } from './usecases/courseService';
 import { createHapticService } from './usecases/hapticService';
 import { createLayoutService } from './usecases/layoutService';
+import { createRosterImportService } from './usecases/rosterImportService';
 import { createRosterService } from './usecases/rosterService';
 import { createSeatingService } from './usecases/seatingService';
 import { createSessionService } from './usecases/sessionService';
@@ -29,6 +30,7 @@ export const createServices = async ({ sqlClient, ...clients }: Clients): Promis
     courseService: createCourseService(dependencies),
     hapticService: createHapticService(dependencies),
     layoutService: createLayoutService(dependencies),
+    rosterImportService: createRosterImportService(dependencies),
     rosterService: createRosterService(dependencies),
     seatingService: createSeatingService(dependencies),
     sessionService: createSessionService(dependencies),

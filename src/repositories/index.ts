@@ -1,4 +1,5 @@
 import type { CourseRepository } from './courseRepository';
+import type { ImportMappingRepository } from './importMappingRepository';
 import type { LayoutRepository } from './layoutRepository';
 import type { MarkEventRepository } from './markEventRepository';
 import type { MarkRepository } from './markRepository';
@@ -10,6 +11,7 @@ import type { WriteQueue } from './writeQueue';
 
 export type Repositories = {
   courseRepository: CourseRepository;
+  importMappingRepository: ImportMappingRepository;
   layoutRepository: LayoutRepository;
   markEventRepository: MarkEventRepository;
   markRepository: MarkRepository;

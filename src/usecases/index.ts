@@ -4,6 +4,7 @@ import type { CourseOverviewService } from './courseOverviewService';
 import type { CourseService } from './courseService';
 import type { HapticService } from './hapticService';
 import type { LayoutService } from './layoutService';
+import type { RosterImportService } from './rosterImportService';
 import type { RosterService } from './rosterService';
 import type { SeatingService } from './seatingService';
 import type { SessionService } from './sessionService';
@@ -17,6 +18,7 @@ export type Services = {
   courseService: CourseService;
   hapticService: HapticService;
   layoutService: LayoutService;
+  rosterImportService: RosterImportService;
   rosterService: RosterService;
   seatingService: SeatingService;
   sessionService: SessionService;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { CoursesScreen } from '../screens/CoursesScreen';
 import { LayoutEditorScreen } from '../screens/LayoutEditorScreen';
+import { RosterImportScreen } from '../screens/RosterImportScreen';
 import { SeatingScreen } from '../screens/SeatingScreen';
 import { SectionScreen } from '../screens/SectionScreen';
 import { SessionLogScreen } from '../screens/SessionLogScreen';
@@ -20,6 +21,7 @@ export const ScreenStack = (): ReactNode => (
     <Stack.Screen name="Section" component={SectionScreen} />
     <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} options={ROOM_SCREEN_OPTIONS} />
     <Stack.Screen name="Seating" component={SeatingScreen} options={ROOM_SCREEN_OPTIONS} />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} />
     <Stack.Screen name="Session" component={SessionScreen} options={ROOM_SCREEN_OPTIONS} />
     <Stack.Screen name="SessionLog" component={SessionLogScreen} />
   </Stack.Navigator>

@@ -1,6 +1,7 @@
 import type { SqlClient } from '../../clients/sqlClient';
 import type { Repositories } from '../../repositories';
 import { createCourseRepository } from './createCourseRepository';
+import { createImportMappingRepository } from './createImportMappingRepository';
 import { createLayoutRepository } from './createLayoutRepository';
 import { createMarkEventRepository } from './createMarkEventRepository';
 import { createMarkRepository } from './createMarkRepository';
@@ -12,6 +13,7 @@ import { createWriteQueue } from './createWriteQueue';
 
 export const createRepositories = (sqlClient: SqlClient): Repositories => ({
   courseRepository: createCourseRepository(sqlClient),
+  importMappingRepository: createImportMappingRepository(sqlClient),
   layoutRepository: createLayoutRepository(sqlClient),
   markEventRepository: createMarkEventRepository(sqlClient),
   markRepository: createMarkRepository(sqlClient),

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CONTENT_COLUMN } from '../styles/metrics';
+import type { TextTone } from '../styles/palette';
+import { AppText } from './AppText';
+
+type Figure = { value: number | string; label: string; tone?: TextTone };
+
+export const FigureRow = ({ figures }: { figures: Figure[] }): ReactNode => (
+  <View style={styles.row}>
+    {figures.map(({ value, label, tone }) => (
+      <View key={label} accessible role="group" aria-label={`${value} ${label}`} style={styles.figure}>
+        <AppText variant="figure" tone={value === 0 ? 'secondary' : tone} maxFontSizeMultiplier={1.3}>
+          {value}
+        </AppText>
+        <AppText variant="caption" tone="secondary" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { ...CONTENT_COLUMN, flexDirection: 'row', paddingHorizontal: 8, paddingVertical: 14 },
+  figure: { flex: 1, alignItems: 'center' },
+  label: { textAlign: 'center' },
+});
