@@ -3,9 +3,11 @@ import { createRepositories } from './infrastructures/sqlite/createRepositories'
 import { prepareDatabase } from './infrastructures/sqlite/migrations';
 import type { Services } from './usecases';
 import { createAttendanceService } from './usecases/attendanceService';
+import { createBackupService } from './usecases/backupService';
 import { createChartService } from './usecases/chartService';
 import { createCourseOverviewService } from './usecases/courseOverviewService';
 import { createCourseService } from './usecases/courseService';
+import { createExportService } from './usecases/exportService';
 import { createHapticService } from './usecases/hapticService';
 import { createLayoutService } from './usecases/layoutService';
 import { createRosterImportService } from './usecases/rosterImportService';
@@ -14,20 +16,24 @@ import { createSeatingService } from './usecases/seatingService';
 import { createSessionService } from './usecases/sessionService';
 import { createSettingsService } from './usecases/settingsService';
 import { createStandingService } from './usecases/standingService';
+import { createStudentHistoryService } from './usecases/studentHistoryService';
 
 /** The composition root, shared by the phone entry, the dev entry and the tests. Migrates the database first. */
 export const createServices = async ({ sqlClient, ...clients }: Clients): Promise<Services> => {
   await prepareDatabase(sqlClient);
   const repositories = createRepositories(sqlClient);
   const settingsService = await createSettingsService(clients.settingsStore);
+  const chartService = createChartService(repositories);
   const standingService = createStandingService(repositories);
-  const dependencies = { ...clients, ...repositories, settingsService, standingService };
+  const dependencies = { ...clients, ...repositories, chartService, settingsService, standingService };
 
   return {
     attendanceService: createAttendanceService(dependencies),
-    chartService: createChartService(dependencies),
+    backupService: createBackupService(dependencies),
+    chartService,
     courseOverviewService: createCourseOverviewService(dependencies),
     courseService: createCourseService(dependencies),
+    exportService: createExportService(dependencies),
     hapticService: createHapticService(dependencies),
     layoutService: createLayoutService(dependencies),
     rosterImportService: createRosterImportService(dependencies),
@@ -36,5 +42,6 @@ export const createServices = async ({ sqlClient, ...clients }: Clients): Promis
     sessionService: createSessionService(dependencies),
     settingsService,
     standingService,
+    studentHistoryService: createStudentHistoryService(dependencies),
   };
 };

@@ -9,13 +9,12 @@ const statusOrderSchema = z
   .length(MARKED_STATUSES.length)
   .refine((statuses) => new Set(statuses).size === statuses.length);
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   /** Holds all four statuses. `excusedEnabled` decides whether E is part of the tap cycle. */
   statusOrder: statusOrderSchema.catch([...MARKED_STATUSES]),
   excusedEnabled: z.boolean().catch(false),
   latesPerAbsence: ruleValueSchema.catch(3),
   warningThreshold: ruleValueSchema.catch(3),
-  lockEnabled: z.boolean().catch(false),
   clock: z.literal([12, 24]).catch(24),
   weekStart: z.literal(WEEKDAYS).catch(1),
   haptics: z.boolean().catch(true),
@@ -27,6 +26,7 @@ const settingsSchema = z.object({
   smtpUser: z.string().catch(''),
 });
 
+/** The lock flag is not a field: falling back to these defaults must never change it. */
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { MarkedStatus } from './status';
+import type { Student } from './student';
+import { formatCount } from './text';
 
 const RULE_VALUE_MESSAGE = 'Enter a whole number from 1 to 999';
 
@@ -19,6 +21,10 @@ export type Standing = {
   flag: RiskFlag;
 };
 
+export type StudentStanding = Standing & { student: Student };
+
+export const RISK_FLAG_NAMES: Record<RiskFlag, string> = { none: '', atRisk: 'At risk', over: 'Over' };
+
 const getRiskFlag = (effectiveAbsences: number, warningThreshold: number): RiskFlag => {
   if (effectiveAbsences >= warningThreshold) return 'over';
   return effectiveAbsences >= warningThreshold - 1 ? 'atRisk' : 'none';
@@ -35,3 +41,9 @@ export const computeStanding = (totals: StatusTotals, closedSessionCount: number
     flag: getRiskFlag(effectiveAbsences, rules.warningThreshold),
   };
 };
+
+export const formatRate = ({ ratePercent }: Standing): string =>
+  ratePercent === null ? '—' : `${Math.round(ratePercent)}%`;
+
+export const formatAbsenceRules = ({ latesPerAbsence, warningThreshold }: AbsenceRules): string =>
+  `${formatCount(latesPerAbsence, 'late')} = 1 absence · threshold ${warningThreshold}`;

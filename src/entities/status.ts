@@ -30,3 +30,5 @@ export const getNextStatus = (current: Status, cycle: readonly MarkedStatus[]): 
 /** "15 Present, 2 Absent, 1 Late, 0 Excused" */
 export const formatStatusTotals = (totals: Record<MarkedStatus, number>): string =>
   MARKED_STATUSES.map((status) => `${totals[status]} ${STATUS_NAMES[status]}`).join(', ');
+
+export const formatStatusLetter = (status: Status): string => (status === 'Unmarked' ? '–' : status);

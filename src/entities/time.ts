@@ -63,3 +63,9 @@ export const getMinuteOfDay = (instant: Instant): number => {
 
 /** "12 Jan 2027" */
 export const formatDateWithYear = (date: LocalDate): string => parseLocalDate(date).format('D MMM YYYY');
+
+/** `isoText` must include its UTC offset, as in `2027-01-12T09:00:00+01:00`. */
+export const parseInstant = (isoText: string): Instant => {
+  const time = moment.parseZone(isoText);
+  return { epochSeconds: time.unix(), utcOffsetMinutes: time.utcOffset() };
+};

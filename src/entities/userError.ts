@@ -1,7 +1,8 @@
 const USER_ERROR_NAME = 'UserError';
 
 /** Creates an error whose `message` is written for the user and displayed verbatim. */
-export const createUserError = (message: string): Error => Object.assign(new Error(message), { name: USER_ERROR_NAME });
+export const createUserError = (message: string, cause?: unknown): Error =>
+  Object.assign(new Error(message), { name: USER_ERROR_NAME, cause });
 
 export const isUserError = (error: unknown): error is Error => error instanceof Error && error.name === USER_ERROR_NAME;
 

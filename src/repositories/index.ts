@@ -1,3 +1,4 @@
+import type { BackupRepository } from './backupRepository';
 import type { CourseRepository } from './courseRepository';
 import type { ImportMappingRepository } from './importMappingRepository';
 import type { LayoutRepository } from './layoutRepository';
@@ -10,6 +11,7 @@ import type { StudentRepository } from './studentRepository';
 import type { WriteQueue } from './writeQueue';
 
 export type Repositories = {
+  backupRepository: BackupRepository;
   courseRepository: CourseRepository;
   importMappingRepository: ImportMappingRepository;
   layoutRepository: LayoutRepository;

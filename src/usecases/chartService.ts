@@ -4,8 +4,8 @@ import { type MarkState, replayEvents } from '../entities/mark';
 import type { MarkEvent } from '../entities/markEvent';
 import type { Session } from '../entities/session';
 import type { Student } from '../entities/student';
+import type { Repositories } from '../repositories';
 import type { MarkKey } from './attendanceService';
-import type { Dependencies } from './dependencies';
 
 /** `student.seatNo` is the seat in `session`. `events` includes the session's End and Reopen events. */
 export type MarkDetail = { session: Session; student: Student; mark: MarkState; events: MarkEvent[] };
@@ -29,16 +29,7 @@ export const createChartService = ({
   sessionRepository,
   studentRepository,
   writeQueue,
-}: Dependencies<
-  | 'courseRepository'
-  | 'layoutRepository'
-  | 'markEventRepository'
-  | 'participantRepository'
-  | 'sectionRepository'
-  | 'sessionRepository'
-  | 'studentRepository'
-  | 'writeQueue'
->): ChartService => ({
+}: Repositories): ChartService => ({
   getChart: (sessionId) =>
     writeQueue.enqueueRead(async () => {
       const session = await sessionRepository.getSession(sessionId);

@@ -12,8 +12,7 @@ export type CourseService = {
   editCourse: (courseId: CourseId, input: CourseInput) => Promise<void>;
   editSection: (sectionId: SectionId, input: SectionInput) => Promise<void>;
   setAbsenceRules: (sectionId: SectionId, rules: AbsenceRules) => Promise<void>;
-  /** Sets only the fields present in `rules`. */
-  applyAbsenceRulesToAllSections: (rules: Partial<AbsenceRules>) => Promise<void>;
+  applyAbsenceRulesToAllSections: (rules: AbsenceRules) => Promise<void>;
   setViewedFromDesk: (sectionId: SectionId, isViewedFromDesk: boolean) => Promise<void>;
   deleteCourse: (courseId: CourseId) => Promise<void>;
   deleteSection: (sectionId: SectionId) => Promise<void>;
@@ -84,7 +83,7 @@ export const createCourseService = ({
     applyAbsenceRulesToAllSections: (rules) =>
       writeQueue.enqueueWrite(async (batch) => {
         for (const section of await sectionRepository.listSections()) {
-          sectionRepository.updateSection(batch, { ...section, ...absenceRulesSchema.parse({ ...section, ...rules }) });
+          sectionRepository.updateSection(batch, { ...section, ...absenceRulesSchema.parse(rules) });
         }
       }),
 

@@ -1,7 +1,9 @@
 import type { AttendanceService } from './attendanceService';
+import type { BackupService } from './backupService';
 import type { ChartService } from './chartService';
 import type { CourseOverviewService } from './courseOverviewService';
 import type { CourseService } from './courseService';
+import type { ExportService } from './exportService';
 import type { HapticService } from './hapticService';
 import type { LayoutService } from './layoutService';
 import type { RosterImportService } from './rosterImportService';
@@ -10,12 +12,15 @@ import type { SeatingService } from './seatingService';
 import type { SessionService } from './sessionService';
 import type { SettingsService } from './settingsService';
 import type { StandingService } from './standingService';
+import type { StudentHistoryService } from './studentHistoryService';
 
 export type Services = {
   attendanceService: AttendanceService;
+  backupService: BackupService;
   chartService: ChartService;
   courseOverviewService: CourseOverviewService;
   courseService: CourseService;
+  exportService: ExportService;
   hapticService: HapticService;
   layoutService: LayoutService;
   rosterImportService: RosterImportService;
@@ -24,4 +29,5 @@ export type Services = {
   sessionService: SessionService;
   settingsService: SettingsService;
   standingService: StandingService;
+  studentHistoryService: StudentHistoryService;
 };

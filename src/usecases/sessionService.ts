@@ -14,6 +14,8 @@ export type OpenSessions = { current?: Session; older?: Session };
 
 export type SessionService = {
   getToday: () => LocalDate;
+  /** Oldest first. */
+  listSessions: (sectionId: SectionId) => Promise<Session[]>;
   /** Newest first. */
   listSessionSummaries: (sectionId: SectionId) => Promise<SessionSummary[]>;
   findOpenSessions: (sectionId: SectionId) => Promise<OpenSessions>;
@@ -61,6 +63,7 @@ export const createSessionService = (
   return {
     getToday,
     findOpenSessions,
+    listSessions: sessionRepository.listSessions,
 
     listSessionSummaries: (sectionId) =>
       writeQueue.enqueueRead(async () => {

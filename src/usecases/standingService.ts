@@ -1,11 +1,9 @@
 import type { SectionId } from '../entities/ids';
 import type { CourseSection } from '../entities/section';
 import { isOpenSession, type Session } from '../entities/session';
-import { computeStanding, type Standing, type StatusTotals } from '../entities/standing';
-import { compareStudents, type Student } from '../entities/student';
+import { computeStanding, type StatusTotals, type StudentStanding } from '../entities/standing';
+import { compareStudents } from '../entities/student';
 import type { Repositories } from '../repositories';
-
-export type StudentStanding = Standing & { student: Student };
 
 export type SectionStandings = CourseSection & {
   closedSessions: Session[];

@@ -1,10 +1,26 @@
 import type { SqlClient } from '../../clients/sqlClient';
-import type { StudentId } from '../../entities/ids';
+import type { SessionId, StudentId } from '../../entities/ids';
+import type { MarkState } from '../../entities/mark';
 import type { StatusTotals } from '../../entities/standing';
+import type { MarkedStatus, Status } from '../../entities/status';
 import type { MarkRepository } from '../../repositories/markRepository';
-import { toInstantColumns } from './instantColumns';
+import { toInstantColumns, toOptionalInstant } from './instantColumns';
 import { buildInsertStatements } from './statements';
 import { STATUS_TOTAL_COLUMNS } from './statusTotalColumns';
+
+type MarkRow = {
+  session_id: SessionId;
+  status: Status;
+  note: string;
+  arrival_at: number | null;
+  arrival_offset: number | null;
+};
+
+const toMarkState = (row: MarkRow): MarkState => ({
+  status: row.status,
+  note: row.note,
+  arrivalTime: toOptionalInstant(row.arrival_at, row.arrival_offset),
+});
 
 export const createMarkRepository = (sqlClient: SqlClient): MarkRepository => ({
   countClosedMarksByStudent: async (sectionId) => {
@@ -16,6 +32,19 @@ export const createMarkRepository = (sqlClient: SqlClient): MarkRepository => ({
       [sectionId],
     );
     return new Map(rows.map(({ id, ...totals }) => [id, totals]));
+  },
+
+  listSessionStatuses: async (sessionId) => {
+    const rows = await sqlClient.queryRows<{ student_id: StudentId; status: MarkedStatus }>(
+      "SELECT student_id, status FROM marks WHERE session_id = ? AND status <> 'Unmarked'",
+      [sessionId],
+    );
+    return new Map(rows.map((row) => [row.student_id, row.status]));
+  },
+
+  listStudentMarks: async (studentId) => {
+    const rows = await sqlClient.queryRows<MarkRow>('SELECT * FROM marks WHERE student_id = ?', [studentId]);
+    return new Map(rows.map((row) => [row.session_id, toMarkState(row)]));
   },
 
   upsertMarks: (batch, marks) => {

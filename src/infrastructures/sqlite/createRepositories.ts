@@ -1,5 +1,6 @@
 import type { SqlClient } from '../../clients/sqlClient';
 import type { Repositories } from '../../repositories';
+import { createBackupRepository } from './createBackupRepository';
 import { createCourseRepository } from './createCourseRepository';
 import { createImportMappingRepository } from './createImportMappingRepository';
 import { createLayoutRepository } from './createLayoutRepository';
@@ -12,6 +13,7 @@ import { createStudentRepository } from './createStudentRepository';
 import { createWriteQueue } from './createWriteQueue';
 
 export const createRepositories = (sqlClient: SqlClient): Repositories => ({
+  backupRepository: createBackupRepository(sqlClient),
   courseRepository: createCourseRepository(sqlClient),
   importMappingRepository: createImportMappingRepository(sqlClient),
   layoutRepository: createLayoutRepository(sqlClient),

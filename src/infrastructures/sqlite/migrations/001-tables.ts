@@ -72,7 +72,7 @@ export const TABLE_STATEMENTS: string[] = [
     at INTEGER NOT NULL,
     at_offset INTEGER NOT NULL,
     from_value TEXT,
-    to_value TEXT,
+    to_value TEXT NOT NULL,
     source TEXT NOT NULL CHECK (source IN ('Tap', 'Edit', 'Bulk')),
     reason TEXT,
     group_id TEXT,
