@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { Status } from '../../entities/status';
+import { formatStatusLetter, type Status } from '../../entities/status';
 import { usePalette } from '../contexts/PaletteContext';
 
 export const StatusBadge = ({ status }: { status: Status }): ReactNode => {
   const colors = usePalette().status[status];
   return (
     <View style={[styles.badge, { backgroundColor: colors.fill, borderColor: colors.border }]}>
-      <Text style={[styles.letter, { color: colors.text }]}>{status === 'Unmarked' ? '–' : status}</Text>
+      <Text style={[styles.letter, { color: colors.text }]}>{formatStatusLetter(status)}</Text>
     </View>
   );
 };

@@ -2,12 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { CoursesScreen } from '../screens/CoursesScreen';
+import { ExportScreen } from '../screens/ExportScreen';
 import { LayoutEditorScreen } from '../screens/LayoutEditorScreen';
 import { RosterImportScreen } from '../screens/RosterImportScreen';
 import { SeatingScreen } from '../screens/SeatingScreen';
 import { SectionScreen } from '../screens/SectionScreen';
 import { SessionLogScreen } from '../screens/SessionLogScreen';
 import { SessionScreen } from '../screens/SessionScreen';
+import { StudentHistoryScreen } from '../screens/StudentHistoryScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -24,5 +26,7 @@ export const ScreenStack = (): ReactNode => (
     <Stack.Screen name="RosterImport" component={RosterImportScreen} />
     <Stack.Screen name="Session" component={SessionScreen} options={ROOM_SCREEN_OPTIONS} />
     <Stack.Screen name="SessionLog" component={SessionLogScreen} />
+    <Stack.Screen name="StudentHistory" component={StudentHistoryScreen} />
+    <Stack.Screen name="Export" component={ExportScreen} />
   </Stack.Navigator>
 );

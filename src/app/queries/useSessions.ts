@@ -1,11 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { SectionId, SessionId } from '../../entities/ids';
+import type { Session } from '../../entities/session';
 import type { MarkKey } from '../../usecases/attendanceService';
 import type { MarkDetail, SessionLog } from '../../usecases/chartService';
 import type { OpenSessions, SessionSummary } from '../../usecases/sessionService';
 import { useServices } from '../contexts/ServicesContext';
 import { useScreenQuery } from './useScreenQuery';
+
+export const useSessions = (sectionId: SectionId): UseQueryResult<Session[]> => {
+  const { sessionService } = useServices();
+  return useScreenQuery(['sessions', sectionId], () => sessionService.listSessions(sectionId));
+};
 
 export const useSessionSummaries = (sectionId: SectionId): UseQueryResult<SessionSummary[]> => {
   const { sessionService } = useServices();

@@ -6,13 +6,14 @@ import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useCourseSection } from '../../queries/useCourses';
+import { DashboardTab } from './DashboardTab';
 import { LayoutTab } from './LayoutTab';
 import { RosterTab } from './RosterTab';
 import { type SectionSheetName, SectionSheets } from './SectionSheets';
 import { SessionsTab } from './SessionsTab';
 import { StartSessionBar } from './StartSessionBar';
 
-const TAB_COMPONENTS = { Sessions: SessionsTab, Roster: RosterTab, Layout: LayoutTab };
+const TAB_COMPONENTS = { Sessions: SessionsTab, Dashboard: DashboardTab, Roster: RosterTab, Layout: LayoutTab };
 
 type TabName = keyof typeof TAB_COMPONENTS;
 
