@@ -10,6 +10,9 @@ import { createCourseService } from './usecases/courseService';
 import { createExportService } from './usecases/exportService';
 import { createHapticService } from './usecases/hapticService';
 import { createLayoutService } from './usecases/layoutService';
+import { createLockService } from './usecases/lockService';
+import { createMailAccountService } from './usecases/mailAccountService';
+import { createNoticeService } from './usecases/noticeService';
 import { createRosterImportService } from './usecases/rosterImportService';
 import { createRosterService } from './usecases/rosterService';
 import { createSeatingService } from './usecases/seatingService';
@@ -17,15 +20,24 @@ import { createSessionService } from './usecases/sessionService';
 import { createSettingsService } from './usecases/settingsService';
 import { createStandingService } from './usecases/standingService';
 import { createStudentHistoryService } from './usecases/studentHistoryService';
+import { createTemplateService } from './usecases/templateService';
 
 /** The composition root, shared by the phone entry, the dev entry and the tests. Migrates the database first. */
 export const createServices = async ({ sqlClient, ...clients }: Clients): Promise<Services> => {
   await prepareDatabase(sqlClient);
   const repositories = createRepositories(sqlClient);
   const settingsService = await createSettingsService(clients.settingsStore);
+  const mailAccountService = createMailAccountService({ ...clients, settingsService });
   const chartService = createChartService(repositories);
   const standingService = createStandingService(repositories);
-  const dependencies = { ...clients, ...repositories, chartService, settingsService, standingService };
+  const dependencies = {
+    ...clients,
+    ...repositories,
+    chartService,
+    mailAccountService,
+    settingsService,
+    standingService,
+  };
 
   return {
     attendanceService: createAttendanceService(dependencies),
@@ -36,6 +48,9 @@ export const createServices = async ({ sqlClient, ...clients }: Clients): Promis
     exportService: createExportService(dependencies),
     hapticService: createHapticService(dependencies),
     layoutService: createLayoutService(dependencies),
+    lockService: await createLockService(dependencies),
+    mailAccountService,
+    noticeService: createNoticeService(dependencies),
     rosterImportService: createRosterImportService(dependencies),
     rosterService: createRosterService(dependencies),
     seatingService: createSeatingService(dependencies),
@@ -43,5 +58,6 @@ export const createServices = async ({ sqlClient, ...clients }: Clients): Promis
     settingsService,
     standingService,
     studentHistoryService: createStudentHistoryService(dependencies),
+    templateService: createTemplateService(dependencies),
   };
 };

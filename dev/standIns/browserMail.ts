@@ -1,4 +1,5 @@
 import type { MailSender, MailSenderFactory } from '../../src/clients/mailSender';
+import { createResendSender } from '../../src/infrastructures/mail/createResendSender';
 import { addPanelSwitch, appendToPanel } from '../panel';
 
 const resultSwitch = addPanelSwitch('Mail result', ['delivered', 'rejected']);
@@ -14,4 +15,12 @@ const outbox: MailSender = {
   },
 };
 
-export const mailSenderFactory: MailSenderFactory = { createSender: () => outbox };
+/** With `?resendPort=N`, the real Resend sender posts to that port on loopback. */
+export const mailSenderFactory: MailSenderFactory = {
+  createSender: (account) => {
+    const resendPort = Number(new URLSearchParams(location.search).get('resendPort'));
+    return account.provider === 'Resend' && resendPort
+      ? createResendSender(account, { baseUrl: `http://127.0.0.1:${resendPort}` })
+      : outbox;
+  },
+};

@@ -4,6 +4,8 @@ import { ruleValueSchema } from './standing';
 import { MARKED_STATUSES } from './status';
 import { WEEKDAYS } from './time';
 
+export const MAIL_PROVIDERS = ['None', 'SMTP', 'Resend'] as const;
+
 const statusOrderSchema = z
   .array(z.enum(MARKED_STATUSES))
   .length(MARKED_STATUSES.length)
@@ -19,7 +21,7 @@ export const settingsSchema = z.object({
   weekStart: z.literal(WEEKDAYS).catch(1),
   haptics: z.boolean().catch(true),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
-  mailProvider: z.enum(['None', 'SMTP', 'Resend']).catch('None'),
+  mailProvider: z.enum(MAIL_PROVIDERS).catch('None'),
   mailFrom: z.string().catch(''),
   smtpHost: z.string().catch(''),
   smtpPort: z.int().min(1).max(65535).catch(587),

@@ -1,5 +1,8 @@
 import type { BackupRepository } from './backupRepository';
 import type { CourseRepository } from './courseRepository';
+import type { DeviceSettingRepository } from './deviceSettingRepository';
+import type { EmailLogRepository } from './emailLogRepository';
+import type { EmailTemplateRepository } from './emailTemplateRepository';
 import type { ImportMappingRepository } from './importMappingRepository';
 import type { LayoutRepository } from './layoutRepository';
 import type { MarkEventRepository } from './markEventRepository';
@@ -13,6 +16,9 @@ import type { WriteQueue } from './writeQueue';
 export type Repositories = {
   backupRepository: BackupRepository;
   courseRepository: CourseRepository;
+  deviceSettingRepository: DeviceSettingRepository;
+  emailLogRepository: EmailLogRepository;
+  emailTemplateRepository: EmailTemplateRepository;
   importMappingRepository: ImportMappingRepository;
   layoutRepository: LayoutRepository;
   markEventRepository: MarkEventRepository;

@@ -6,6 +6,9 @@ import type { CourseService } from './courseService';
 import type { ExportService } from './exportService';
 import type { HapticService } from './hapticService';
 import type { LayoutService } from './layoutService';
+import type { LockService } from './lockService';
+import type { MailAccountService } from './mailAccountService';
+import type { NoticeService } from './noticeService';
 import type { RosterImportService } from './rosterImportService';
 import type { RosterService } from './rosterService';
 import type { SeatingService } from './seatingService';
@@ -13,6 +16,7 @@ import type { SessionService } from './sessionService';
 import type { SettingsService } from './settingsService';
 import type { StandingService } from './standingService';
 import type { StudentHistoryService } from './studentHistoryService';
+import type { TemplateService } from './templateService';
 
 export type Services = {
   attendanceService: AttendanceService;
@@ -23,6 +27,9 @@ export type Services = {
   exportService: ExportService;
   hapticService: HapticService;
   layoutService: LayoutService;
+  lockService: LockService;
+  mailAccountService: MailAccountService;
+  noticeService: NoticeService;
   rosterImportService: RosterImportService;
   rosterService: RosterService;
   seatingService: SeatingService;
@@ -30,4 +37,5 @@ export type Services = {
   settingsService: SettingsService;
   standingService: StandingService;
   studentHistoryService: StudentHistoryService;
+  templateService: TemplateService;
 };

@@ -1,4 +1,5 @@
 import type { SettingsStore } from '../clients/settingsStore';
+import { createObservable } from '../entities/observable';
 import { createSerialQueue } from '../entities/serialQueue';
 import { DEFAULT_SETTINGS, parseSettings, type Settings } from '../entities/settings';
 
@@ -19,24 +20,17 @@ const loadSettings = async (settingsStore: SettingsStore): Promise<Settings> => 
 };
 
 export const createSettingsService = async (settingsStore: SettingsStore): Promise<SettingsService> => {
-  let settings = await loadSettings(settingsStore);
-  const listeners = new Set<() => void>();
+  const settings = createObservable(await loadSettings(settingsStore));
   const enqueueTask = createSerialQueue();
 
   return {
-    getSettings: () => settings,
-
+    getSettings: settings.getValue,
+    addListener: settings.addListener,
     updateSettings: (changes) =>
       enqueueTask(async () => {
-        const nextSettings = parseSettings({ ...settings, ...changes });
+        const nextSettings = parseSettings({ ...settings.getValue(), ...changes });
         await settingsStore.writeSettings(JSON.stringify(nextSettings));
-        settings = nextSettings;
-        listeners.forEach((listener) => listener());
+        settings.setValue(nextSettings);
       }),
-
-    addListener: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
   };
 };
