@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { ThemedSurface } from './components/ThemedSurface';
+import { LockGate } from './LockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createQueryClient } from './queries/createQueryClient';
 import { useSettings } from './queries/useSettings';
@@ -23,7 +24,9 @@ export const Workspace = (): ReactNode => {
   return (
     <QueryClientProvider client={queryClient}>
       <ThemedSurface theme={theme}>
-        <RootNavigator />
+        <LockGate>
+          <RootNavigator />
+        </LockGate>
       </ThemedSurface>
     </QueryClientProvider>
   );

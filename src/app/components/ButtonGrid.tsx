@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
-import { CONTENT_COLUMN, GUTTER } from '../../styles/metrics';
+import { CONTENT_COLUMN, GUTTER } from '../styles/metrics';
+import { ActionButton, type ActionButtonProps } from './ActionButton';
 
 /** Compact buttons, two to a line. */
-export const TabToolbar = ({ actions }: { actions: ActionButtonProps[] }): ReactNode => (
+export const ButtonGrid = ({ actions }: { actions: ActionButtonProps[] }): ReactNode => (
   <View style={styles.toolbar}>
     {actions.map((action) => (
       <View key={action.label} style={styles.slot}>

@@ -5,8 +5,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLocked } from '../contexts/LockedContext';
 import { usePalette } from '../contexts/PaletteContext';
+import { useLockState } from '../queries/useLockState';
 import { MIN_TOUCH_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,7 +25,7 @@ export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: 
   const navigation = useNavigation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isLocked = useIsLocked();
+  const isLocked = useLockState().status === 'locked';
   const padding = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

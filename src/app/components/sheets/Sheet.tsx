@@ -3,8 +3,8 @@ import { type GestureResponderEvent, KeyboardAvoidingView, Modal, StyleSheet, Vi
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLocked } from '../../contexts/LockedContext';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useLockState } from '../../queries/useLockState';
 import { CONTENT_COLUMN, GUTTER } from '../../styles/metrics';
 import { ActionButton, type ActionButtonProps } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -33,7 +33,7 @@ export const Sheet = ({
 }: Props): ReactNode => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isLocked = useIsLocked();
+  const { status: lockStatus } = useLockState();
 
   // The backdrop closes on its own responder's release, so the end of the long press that opened the sheet cannot
   // close it. preventDefault keeps that release from reaching the seat underneath.
@@ -43,7 +43,7 @@ export const Sheet = ({
   };
 
   // A Modal is drawn above the lock screen, so it must be unmounted.
-  if (isLocked) return null;
+  if (lockStatus !== 'unlocked') return null;
   return (
     <Modal
       aria-label={title}

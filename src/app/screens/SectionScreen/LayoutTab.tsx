@@ -7,12 +7,12 @@ import { formatCount } from '../../../entities/text';
 import type { SeatingPlan } from '../../../usecases/seatingService';
 import { ActionButton } from '../../components/ActionButton';
 import { Banner } from '../../components/Banner';
+import { ButtonGrid } from '../../components/ButtonGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { SeatingGrid } from '../../components/SeatingGrid';
 import { useStackNavigation } from '../../navigation/routes';
 import { useSeatingPlan } from '../../queries/useSeatingPlan';
-import { TabToolbar } from './TabToolbar';
 
 const formatOccupancy = ({ layout, students }: SeatingPlan): string => {
   const seatedCount = students.filter((student) => student.seatNo !== null).length;
@@ -34,7 +34,7 @@ export const LayoutTab = ({ sectionId }: { sectionId: SectionId }): ReactNode =>
           <>
             <Banner tone="secondary" message={formatOccupancy(plan)} />
             <SeatingGrid plan={plan} />
-            <TabToolbar actions={actions} />
+            <ButtonGrid actions={actions} />
           </>
         ) : (
           <EmptyState

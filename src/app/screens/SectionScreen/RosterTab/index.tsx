@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import type { SectionId } from '../../../../entities/ids';
 import { ActionButton } from '../../../components/ActionButton';
 import { AutoAssignSheet } from '../../../components/AutoAssignSheet';
+import { ButtonGrid } from '../../../components/ButtonGrid';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryContent } from '../../../components/QueryContent';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useSeatingPlan } from '../../../queries/useSeatingPlan';
-import { TabToolbar } from '../TabToolbar';
 import { RosterList } from './RosterList';
 import { StudentFormSheet } from './StudentFormSheet';
 
@@ -42,7 +42,7 @@ export const RosterTab = ({ sectionId }: { sectionId: SectionId }): ReactNode =>
           ) : (
             <RosterList
               students={students}
-              toolbar={<TabToolbar actions={layout ? [...rosterActions, ...seatingActions] : rosterActions} />}
+              toolbar={<ButtonGrid actions={layout ? [...rosterActions, ...seatingActions] : rosterActions} />}
             />
           )
         }
