@@ -13,6 +13,7 @@ import * as browserFiles from './standIns/browserFiles';
 import { mailSenderFactory } from './standIns/browserMail';
 import * as browserStorage from './standIns/browserStorage';
 import { openBrowserDatabase } from './standIns/openBrowserDatabase';
+import { suppressGhostClicks } from './suppressGhostClicks';
 
 const openServices = async (): Promise<Services> => {
   const clients: Clients = {
@@ -31,4 +32,5 @@ const openServices = async (): Promise<Services> => {
 
 const container = document.getElementById('app');
 if (!container) throw new Error('index.html has no element with id "app"');
+suppressGhostClicks();
 createRoot(container).render(<App openServices={openServices} />);

@@ -26,7 +26,7 @@ export const EndSessionSheet = ({ sessionId, onClose }: Props): ReactNode => {
   return (
     <ConfirmSheet
       title="End session?"
-      message={`${subject} still unmarked. An unmarked session is no absence, but it lowers the attendance rate.`}
+      message={`${subject} still unmarked. Leaving them unmarked adds no absence, but lowers their attendance rate.`}
       answers={[
         { label: 'Mark them Absent', onPress: () => endSession('A') },
         { label: 'Mark them Present', variant: 'outlined', onPress: () => endSession('P') },

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     fontSize: 16,
   },
-  multiline: { minHeight: 130, paddingVertical: 10, verticalAlign: 'top' },
+  multiline: { minHeight: 170, paddingVertical: 10, verticalAlign: 'top' },
 });

@@ -9,7 +9,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { EmailTemplateId, SectionId, SessionId, StudentId } from '../../entities/ids';
 
 export type RouteParams = {
-  Courses: undefined;
+  Courses: { notice?: string } | undefined;
   Section: { sectionId: SectionId };
   LayoutEditor: { sectionId: SectionId };
   Seating: { sectionId: SectionId };

@@ -17,8 +17,15 @@ export type QuestionSheetProps = {
   children?: ReactNode;
 };
 
-export const QuestionSheet = ({ message, answers, children, ...sheetProps }: QuestionSheetProps): ReactNode => (
-  <Sheet {...sheetProps}>
+/** The close action is the bottom button, so a double tap on the button that opened the sheet gives no answer. */
+export const QuestionSheet = ({
+  message,
+  answers,
+  closeLabel = 'Cancel',
+  children,
+  ...sheetProps
+}: QuestionSheetProps): ReactNode => (
+  <Sheet {...sheetProps} closeLabel={null}>
     <ScrollContent>
       <Paragraph>{message}</Paragraph>
       {children}
@@ -26,6 +33,7 @@ export const QuestionSheet = ({ message, answers, children, ...sheetProps }: Que
         {answers.map((answer) => (
           <ActionButton key={answer.label} {...answer} />
         ))}
+        <ActionButton variant="outlined" tone="secondary" label={closeLabel} onPress={sheetProps.onClose} />
       </View>
     </ScrollContent>
   </Sheet>

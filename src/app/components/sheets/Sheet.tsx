@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,8 @@ import { AppText } from '../AppText';
 type Props = {
   title: string;
   subtitle?: string;
-  closeLabel?: string;
+  /** Null omits the close action from the header. */
+  closeLabel?: string | null;
   /** A text action shown after the close action. */
   primaryAction?: ActionButtonProps;
   onClose: () => void;
@@ -35,13 +36,6 @@ export const Sheet = ({
   const insets = useSafeAreaInsets();
   const { status: lockStatus } = useLockState();
 
-  // The backdrop closes on its own responder's release, so the end of the long press that opened the sheet cannot
-  // close it. preventDefault keeps that release from reaching the seat underneath.
-  const handleBackdropRelease = (event: GestureResponderEvent): void => {
-    if (event.cancelable) event.preventDefault();
-    onClose();
-  };
-
   // A Modal is drawn above the lock screen, so it must be unmounted.
   if (lockStatus !== 'unlocked') return null;
   return (
@@ -56,7 +50,7 @@ export const Sheet = ({
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={handleBackdropRelease}
+        onResponderRelease={() => onClose()}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + 32 }]}>
         <Animated.View
@@ -74,12 +68,14 @@ export const Sheet = ({
                 </AppText>
               ) : null}
             </View>
-            <ActionButton
-              variant="text"
-              tone={primaryAction ? 'secondary' : 'accent'}
-              label={closeLabel}
-              onPress={onClose}
-            />
+            {closeLabel !== null && (
+              <ActionButton
+                variant="text"
+                tone={primaryAction ? 'secondary' : 'accent'}
+                label={closeLabel}
+                onPress={onClose}
+              />
+            )}
             {primaryAction && <ActionButton variant="text" {...primaryAction} />}
           </View>
           {children}

@@ -29,7 +29,7 @@ export const RestoreSheet = ({ backup, onClose }: { backup: VerifiedBackup; onCl
   // The screens on the stack and their cached queries may refer to records that no longer exist.
   const showRestoredCourses = (): void => {
     queryClient.removeQueries();
-    navigation.reset({ routes: [{ name: 'Courses' }] });
+    navigation.reset({ routes: [{ name: 'Courses', params: { notice: 'Backup restored.' } }] });
   };
 
   const restoreBackup = async (): Promise<void> => {

@@ -1,5 +1,4 @@
-import { memo, type ReactNode, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
 import type { Participant } from '../../../../entities/chart';
 import type { StudentId } from '../../../../entities/ids';
@@ -22,19 +21,6 @@ export const formatParticipantLabel = (participant: Participant): string =>
 
 export const ChartSeat = memo(({ cache, studentId, onTap, onShowDetail, ...tileProps }: Props): ReactNode => {
   const participant = useParticipant(cache, studentId);
-  const isLongPressRef = useRef(false);
-
-  const handleLongPress = (): void => {
-    isLongPressRef.current = true;
-    onShowDetail(studentId);
-  };
-
-  // Consumes the release of a long press, which would otherwise act on the sheet that has opened under the finger.
-  const handlePressOut = (event: GestureResponderEvent): void => {
-    if (isLongPressRef.current && event.cancelable) event.preventDefault();
-    isLongPressRef.current = false;
-  };
-
   return (
     <SeatTile
       {...tileProps}
@@ -43,8 +29,7 @@ export const ChartSeat = memo(({ cache, studentId, onTap, onShowDetail, ...tileP
       seatNo={participant.seatNo}
       status={participant.status}
       onPress={() => onTap(participant)}
-      onLongPress={handleLongPress}
-      onPressOut={handlePressOut}
+      onLongPress={() => onShowDetail(studentId)}
       onAccessibilityAction={() => onShowDetail(studentId)}
     />
   );
