@@ -29,6 +29,11 @@ export const TRIGGER_STATEMENTS: string[] = [
   buildGuardTrigger('students_no_delete', 'DELETE ON students', SECTION_EXISTS),
   buildGuardTrigger('sessions_no_move', 'UPDATE OF section_id, date, started_at, started_offset ON sessions'),
   buildGuardTrigger('sessions_no_snapshot_update', 'UPDATE OF has_snapshot, layout_id ON sessions', 'OLD.has_snapshot'),
+  buildGuardTrigger(
+    'session_members_no_replace',
+    'INSERT ON session_members',
+    'EXISTS (SELECT 1 FROM session_members WHERE session_id = NEW.session_id AND student_id = NEW.student_id)',
+  ),
   buildGuardTrigger('session_members_no_update', 'UPDATE ON session_members'),
   buildGuardTrigger('session_members_no_delete', 'DELETE ON session_members', SESSION_EXISTS),
   buildGuardTrigger('layouts_no_update', 'UPDATE ON layouts'),
