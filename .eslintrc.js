@@ -61,6 +61,6 @@ module.exports = {
       },
     },
     { files: ['*.js', '*.test.*', 'test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-    { files: ['dev/**', 'test/**', 'bench/**', '*.test.*'], env: { browser: true, node: true } },
+    { files: ['dev/**', 'test/**', 'bench/**', '*.test.*'], env: { browser: true, node: true, jest: true } },
   ],
 };

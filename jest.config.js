@@ -7,14 +7,26 @@ const UNTRANSPILED_PACKAGES = [
   '@exodus/bytes',
 ];
 
-module.exports = {
+const baseProject = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-  testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...baseProject, displayName: 'default', testMatch: ['**/*.test.ts?(x)'] },
+    // Repeats the repository and service tests through react-native-sqlite-storage's JavaScript.
+    {
+      ...baseProject,
+      displayName: 'android-sqlite',
+      testMatch: ['**/src/(usecases|infrastructures/sqlite)/**/*.test.ts'],
+      globals: { USE_ANDROID_SQLITE: true },
+    },
+  ],
 };
