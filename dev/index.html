@@ -9,7 +9,7 @@
   </head>
   <body>
     <main id="app"></main>
-    <aside id="panel" aria-label="Developer panel"><h1>Developer panel</h1></aside>
+    <aside id="panel" aria-label="Developer panel"><strong>Developer panel</strong></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -13,6 +13,7 @@ test.each([
   ['van der Berg, Anna', 'Anna|Berg'],
   ['Hugo Silva, Jr.', 'Hugo|Silva'],
   ['Silva Jr., Hugo', 'Hugo|Silva'],
+  ['عبد الله الهاشمي', 'عبد الله|الهاشمي'],
   ['Wirasemaya', 'Wirasemaya|'],
   ['강누리솔', '강누리솔|'],
 ])('"%s" is shown as %s', (fullName, expected) => {

@@ -11,12 +11,14 @@ type Entry = NameParts & { student: Student };
 /** The number of characters per line that the smallest seat shows before truncating. */
 const VISIBLE_LENGTH = 6;
 const GENERATION_SUFFIX = /,? (?:Jr|Sr|II|III|IV)\.?(?=,|$)/;
+/** A word, or an Arabic compound name such as "عبد الله", whose first word is no name on its own. */
+const NAME_WORD = /(?:عبد )?\S+/g;
 const FAMILY_PARTICLES = /^(?:[a-z]{1,3} )+(?=[^a-z])/;
 
 /** Accepts "Given Middle Family" and "Family, Given Middle". */
 const splitName = (fullName: string): NameParts => {
   const [beforeComma = '', afterComma = ''] = fullName.replace(GENERATION_SUFFIX, '').split(/ ?[,，،] ?/);
-  const [given = '', ...otherWords] = (afterComma || beforeComma).split(' ');
+  const [given = '', ...otherWords] = (afterComma || beforeComma).match(NAME_WORD) ?? [];
   const family = afterComma ? beforeComma.replace(FAMILY_PARTICLES, '') : (otherWords.pop() ?? '');
   return { given, middle: otherWords.join(' '), family };
 };

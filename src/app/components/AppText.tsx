@@ -12,8 +12,8 @@ export const AppText = ({ variant = 'body', tone = 'text', style, ...props }: Pr
 };
 
 const styles = StyleSheet.create({
-  // Keeps right-to-left names aligned with the rest of their list.
-  base: { textAlign: 'left' },
+  // textAlign keeps right-to-left names aligned with the rest of their list.
+  base: { minWidth: 0, textAlign: 'left' },
   figure: { fontSize: 30, fontWeight: '600' },
   title: { fontSize: 20, fontWeight: '600' },
   heading: { fontSize: 17, fontWeight: '600' },

@@ -2,18 +2,20 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../contexts/PaletteContext';
-import { GUTTER, MIN_TOUCH_SIZE } from '../styles/metrics';
+import { CONTENT_COLUMN, GUTTER, MIN_TOUCH_SIZE } from '../styles/metrics';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 
 type Props = {
   /** Nothing is rendered without a message. */
   message: string | null | undefined;
+  /** Fixes the banner's height: `message` is truncated to one line, and `suffix` follows it in full. */
+  suffix?: string;
   tone?: 'text' | 'secondary' | 'warning' | 'error';
   action?: ActionButtonProps;
 };
 
-export const Banner = ({ message, tone = 'text', action }: Props): ReactNode => {
+export const Banner = ({ message, suffix, tone = 'text', action }: Props): ReactNode => {
   const palette = usePalette();
   const isError = tone === 'error';
 
@@ -23,16 +25,39 @@ export const Banner = ({ message, tone = 'text', action }: Props): ReactNode => 
 
   if (!message) return null;
   return (
-    <View style={[styles.banner, { backgroundColor: palette.raised }]}>
-      <AppText variant="small" tone={tone} role={isError ? 'alert' : undefined} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <ActionButton variant="text" {...action} />}
+    <View style={{ backgroundColor: palette.raised }}>
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <AppText
+            variant="small"
+            tone={tone}
+            role={isError ? 'alert' : undefined}
+            numberOfLines={suffix ? 1 : undefined}
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+          {suffix ? (
+            <AppText variant="small" tone={tone} maxFontSizeMultiplier={1.2}>
+              {suffix}
+            </AppText>
+          ) : null}
+        </View>
+        {action && <ActionButton variant="text" {...action} />}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  banner: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: GUTTER },
-  message: { flex: 1, paddingVertical: 10 },
+  content: {
+    ...CONTENT_COLUMN,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: GUTTER,
+  },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
+  message: { flexShrink: 1 },
 });

@@ -39,5 +39,5 @@ export const ChoiceField = <Value extends ChoiceValue>({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center', gap: 8, borderBottomWidth: 1 },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: 8 },
 });

@@ -2,7 +2,7 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../contexts/PaletteContext';
@@ -21,6 +21,8 @@ type Props = {
   children: ReactNode;
 };
 
+const MIN_CENTERED_WIDTH = 380;
+
 export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: Props): ReactNode => {
   const navigation = useNavigation();
   const palette = usePalette();
@@ -32,14 +34,16 @@ export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: 
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const sideWidth = { width: MIN_TOUCH_SIZE * Math.max(1, actions.length) };
+  const actionsWidth = { width: MIN_TOUCH_SIZE * Math.max(1, actions.length) };
+  // Equal sides centre the title, but a narrow screen needs the space.
+  const isTitleCentered = useWindowDimensions().width >= MIN_CENTERED_WIDTH;
 
   return (
     // Android draws edge to edge and does not resize the window for the keyboard, so both platforms use padding.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, isLocked && styles.hidden]}>
       <View style={[styles.fill, padding]}>
         <View style={[styles.header, { borderColor: palette.line }]}>
-          <View style={[styles.side, sideWidth]}>
+          <View style={[styles.side, isTitleCentered && actionsWidth]}>
             {isTopLevel ? (
               <IconButton
                 icon={Menu}
@@ -51,7 +55,7 @@ export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: 
             )}
           </View>
           <View style={styles.fill}>
-            <AppText role="heading" variant="heading" numberOfLines={1} style={styles.centered}>
+            <AppText role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.centered}>
               {title}
             </AppText>
             {subtitle ? (
@@ -60,7 +64,7 @@ export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: 
               </AppText>
             ) : null}
           </View>
-          <View style={[styles.side, sideWidth]}>
+          <View style={[styles.side, actionsWidth]}>
             {actions.map((action) => (
               <IconButton key={action.accessibilityLabel} {...action} />
             ))}

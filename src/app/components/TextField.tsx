@@ -34,7 +34,7 @@ export const TextField = ({ label, hint, errorMessage, trailing, ...inputProps }
 };
 
 const styles = StyleSheet.create({
-  underline: { flexDirection: 'row', borderBottomWidth: 1 },
+  underline: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,

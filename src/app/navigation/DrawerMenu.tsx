@@ -12,6 +12,7 @@ import { BrandMark } from '../components/BrandMark';
 import { Paragraph } from '../components/Paragraph';
 import { Touchable } from '../components/Touchable';
 import { usePalette } from '../contexts/PaletteContext';
+import { useLockState } from '../queries/useLockState';
 import { GUTTER } from '../styles/metrics';
 import { getFocusedScreenName, type RouteParams } from './routes';
 
@@ -24,6 +25,7 @@ export const DRAWER_ITEMS: { name: keyof RouteParams; icon: LucideIcon }[] = [
 
 export const DrawerMenu = ({ navigation, state }: DrawerContentComponentProps): ReactNode => {
   const palette = usePalette();
+  const { status: lockStatus } = useLockState();
   const isOpen = useDrawerStatus() === 'open';
   const focusedName = getFocusedScreenName(state.routes[0]);
 
@@ -34,6 +36,7 @@ export const DrawerMenu = ({ navigation, state }: DrawerContentComponentProps): 
     navigation.closeDrawer();
   };
 
+  if (lockStatus === 'locked') return null;
   return (
     <DrawerContentScrollView aria-hidden={!isOpen}>
       <View style={styles.brand}>

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, Platform, ScrollView, StyleSheet } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, Platform, ScrollView } from 'react-native';
 
 import type { Point, Size } from './geometry';
 
@@ -16,6 +16,7 @@ type Props = {
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 const SCROLL_PROPS = { scrollEventThrottle: 16, bounces: false, overScrollMode: 'never' } as const;
+const BOTH_AXES_STYLE = { overflow: 'scroll' } as const;
 
 /**
  * Pans on both axes with native scroll views, which consume the touch that pans or stops a fling and let a screen
@@ -56,7 +57,7 @@ export const PanView = ({ ref, contentSize, onScroll, children }: Props): ReactN
     <ScrollView
       {...SCROLL_PROPS}
       ref={outerRef}
-      style={styles.bothAxes}
+      style={BOTH_AXES_STYLE}
       contentContainerStyle={contentSize}
       onScroll={(event: ScrollEvent) => onScroll(event.nativeEvent.contentOffset)}
     >
@@ -64,5 +65,3 @@ export const PanView = ({ ref, contentSize, onScroll, children }: Props): ReactN
     </ScrollView>
   );
 };
-
-const styles = StyleSheet.create({ bothAxes: { overflow: 'scroll' } });

@@ -9,10 +9,8 @@ import type { NoticeReport } from '../../../usecases/noticeService';
 import { ActionButton } from '../../components/ActionButton';
 import { ButtonRow } from '../../components/ButtonRow';
 import { NoticePreview } from '../../components/NoticePreview';
-import { Paragraph } from '../../components/Paragraph';
 import { ProgressStatus } from '../../components/ProgressStatus';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Sheet } from '../../components/sheets/Sheet';
+import { QuestionSheet } from '../../components/sheets/QuestionSheet';
 import { useServices } from '../../contexts/ServicesContext';
 import { useStackNavigation } from '../../navigation/routes';
 import { useProgressAction } from '../../queries/useProgressAction';
@@ -58,18 +56,14 @@ export const SendBar = ({ courseSection, template, recipients, onSent }: Props):
         )}
       </ButtonRow>
       {isReviewing && (
-        <Sheet
+        <QuestionSheet
           title={`Send ${noticeCount}?`}
-          primaryAction={{ label: 'Send', onPress: sendNotices }}
+          message={`One message each goes to ${formatStudentList(students, MAX_NAMED_RECIPIENTS)}. The first reads:`}
+          answers={[{ label: 'Send', onPress: sendNotices }]}
           onClose={() => setIsReviewing(false)}
         >
-          <ScrollContent>
-            <Paragraph>
-              One message each goes to {formatStudentList(students, MAX_NAMED_RECIPIENTS)}. The first reads:
-            </Paragraph>
-            <NoticePreview template={template} courseSection={courseSection} recipient={recipients[0]} />
-          </ScrollContent>
-        </Sheet>
+          <NoticePreview template={template} courseSection={courseSection} recipient={recipients[0]} />
+        </QuestionSheet>
       )}
     </>
   );

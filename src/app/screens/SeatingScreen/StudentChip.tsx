@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -41,9 +41,11 @@ export const StudentChip = ({ name, isSelected, dragPoint, onPress, onDragStart,
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
-      <View collapsable={false}>
+      <View collapsable={false} style={styles.chip}>
         <Chip label={name} isSelected={isSelected} onPress={onPress} />
       </View>
     </GestureDetector>
   );
 };
+
+const styles = StyleSheet.create({ chip: { maxWidth: 200 } });

@@ -23,17 +23,17 @@ export const LastActionBar = ({ cache }: { cache: ChartCache }): ReactNode => {
     lastAction.length === 1
       ? cache.getParticipant(event.studentId).fullName
       : formatCount(lastAction.length, 'student');
-  const description = `${subject} · ${STATUS_NAMES[event.to]} · ${formatTimeWithSeconds(event.at, clock)}`;
+  const suffix = ` · ${STATUS_NAMES[event.to]} · ${formatTimeWithSeconds(event.at, clock)}`;
   const undoAction = { label: 'Undo', onPress: () => runTask(() => attendanceService.undoLastAction(event.sessionId)) };
 
   return (
     <>
       <Banner tone="error" message={errorMessage} />
-      {event.isUndo ? (
-        <Banner message={`Undone: ${description}`} />
-      ) : (
-        <Banner message={description} action={undoAction} />
-      )}
+      <Banner
+        message={event.isUndo ? `Undone: ${subject}` : subject}
+        suffix={suffix}
+        action={event.isUndo ? undefined : undoAction}
+      />
     </>
   );
 };
