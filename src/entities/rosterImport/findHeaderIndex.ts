@@ -1,8 +1,10 @@
 import { findMaxItem, findMode } from '../collections';
-import { cleanStudentNumber, isEmailLike, isIdLike } from './cellValues';
+import { cleanStudentNumber, hasDigit, isEmailLike, isIdLike } from './cellValues';
 import { countLabelledFields } from './classifyHeader';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import type { RosterRow } from './parseRosterRows';
+
+const LOOKAHEAD_ROW_COUNT = 3;
 
 const isDataCell = (cell: string | undefined): boolean => {
   const value = cleanStudentNumber(cell);
@@ -11,24 +13,31 @@ const isDataCell = (cell: string | undefined): boolean => {
 
 const countFilledCells = (cells: string[]): number => cells.filter((cell) => cell.trim() !== '').length;
 
-/** A header may hold ID-like cells such as "HW1", but then it also has a label above one of the next row's values. */
-const isStudentLike = (cells: string[], nextCells: string[] = []): boolean => {
-  if (cells.some((cell) => isEmailLike(cell.trim()))) return true;
-  const hasLabel = cells.some((cell, index) => cell.trim() !== '' && !isDataCell(cell) && isDataCell(nextCells[index]));
-  return !hasLabel && cells.some(isDataCell);
+/** A header may hold ID-like cells such as "HW1", but then it also has a label above a value in the next rows. */
+const isStudentLike = (table: string[][], rowIndex: number): boolean => {
+  const [cells = [], ...nextRows] = table.slice(rowIndex, rowIndex + 1 + LOOKAHEAD_ROW_COUNT);
+  const isLabel = (cell: string, column: number): boolean =>
+    cleanStudentNumber(cell) !== '' && !hasDigit(cell) && nextRows.some((nextCells) => isDataCell(nextCells[column]));
+  return cells.some((cell) => isEmailLike(cell.trim())) || (cells.some(isDataCell) && !cells.some(isLabel));
 };
 
 /** Finds the row that labels the most fields, at least two, before the students begin. */
 const findByHeaderWords = (table: string[][]): number | null => {
   let headerIndex: number | null = null;
   let bestScore = 1;
-  let rowsSinceHeader = 0;
+  let dataRowCount = 0;
   for (const [index, cells] of table.entries()) {
+    const hasData = cells.some(isDataCell);
     // A title row such as "Name:,Dr Lee,ID:,1234" ranks below a header with the same words.
-    const score = countLabelledFields(cells) - (cells.some(isDataCell) ? 0.5 : 0);
-    if (score > bestScore) [headerIndex, bestScore, rowsSinceHeader] = [index, score, 0];
-    else if (headerIndex !== null && cells.some(isDataCell)) rowsSinceHeader += 1;
-    if (rowsSinceHeader > 2) break;
+    const score = countLabelledFields(cells) - (hasData ? 0.5 : 0);
+    if (score > bestScore && !isStudentLike(table, index)) {
+      headerIndex = index;
+      bestScore = score;
+      dataRowCount = 0;
+    } else if (headerIndex !== null && hasData) {
+      dataRowCount += 1;
+    }
+    if (dataRowCount === LOOKAHEAD_ROW_COUNT) break;
   }
   return headerIndex;
 };
@@ -38,7 +47,7 @@ const findByShape = (table: string[][]): number | null => {
   const rows = table.map((cells, index) => ({
     index,
     width: countFilledCells(cells),
-    isStudent: isStudentLike(cells, table[index + 1]),
+    isStudent: isStudentLike(table, index),
   }));
   const studentRows = rows.filter(({ isStudent }) => isStudent);
   const usualWidth = findMode(studentRows.map(({ width }) => width)) ?? 1;

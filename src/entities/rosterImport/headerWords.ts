@@ -19,6 +19,9 @@ export const HEADER_WORDS = {
     vorname, vornamen, prénom, prénoms, nombre de pila, primer nombre, primeiro nome, nome próprio, prenome
     名, الاسم الأول, الاسم الشخصي`,
 
+  /** Used only beside a family-name column that has no other counterpart. */
+  preferredName: 'preferred name, preferred first name, preferred first, chosen name, chosen first name, rufname',
+
   familyName: `last name, last, family name, family, surname, lname, nachname, familienname, zuname
     nom de famille, nom d’usage, nom usuel, nom patronymique, apellido, apellidos, primer apellido, apellido paterno
     sobrenome, apelido, último nome, 성, 성씨, 姓, 姓氏, 苗字, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب`,

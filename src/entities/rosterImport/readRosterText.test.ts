@@ -36,6 +36,12 @@ test.each([
   ['an old Excel workbook', [0xd0, 0xcf, 0x11, 0xe0, 0xa1], /Excel workbook/],
   ['UTF-16 without a byte-order mark', Buffer.from(buildFile(1), 'utf16le'), /CSV UTF-8/],
   ['only blank rows', ',,\r\n \r\n', /is empty/],
+  [
+    'students whose cells are header words',
+    'Ann,Lee,4401,Student\nSid,Rao,4402,Student\nBen,Adler,4403,Student',
+    /no header row/,
+  ],
+  ['students with a missing score and no header', 'Ann Lee,4401,n/a,7.5\nBen Adler,4402,8,9', /no header row/],
   ['a stray quote', 'Name,ID\nAnn,S1\n"Bob" Lee,S2\nCy,S3', /quote.* row 3/],
   ['students under a title without a header', 'Class list\nAnn Lee,4401\nBen Adler,4402', /no header row/],
 ])('refuses %s', (_, content, expectedMessage) => {

@@ -87,6 +87,8 @@ const suggestName = (columns: Column[]): (Column | undefined)[] => {
   // "Student" beside "Name" may be a role or a yes/no column, so the one with more distinct values wins.
   const wholeNames = [findLabelled('fullName'), plain].filter((column) => column !== undefined);
   const whole = findMaxItem(wholeNames, (column) => new Set(column.cells).size);
+  const preferred = findLabelled('preferredName');
+  if (!whole && preferred && family) return [preferred, family];
   return [whole ?? part ?? findOnly(filterColumns(columns, 'unknown', areFullNames))];
 };
 

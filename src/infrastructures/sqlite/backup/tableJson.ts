@@ -12,7 +12,7 @@ const PAGE_ROW_COUNT = 4000;
 export const serializeTable = async (sqlClient: SqlClient, tableName: TableName): Promise<string> => {
   const columns = listColumns(tableName);
   const [key = '', secondColumn] = columns;
-  const lines: string[] = [];
+  const pages: string[] = [];
   let lastKey: SqlValue = null;
   do {
     const afterLastKey = lastKey === null ? '1' : `${key} > ?`;
@@ -22,10 +22,11 @@ export const serializeTable = async (sqlClient: SqlClient, tableName: TableName)
        ORDER BY ${key}, ${secondColumn}`,
       lastKey === null ? [] : [lastKey, lastKey],
     );
-    for (const row of rows) lines.push(JSON.stringify(columns.map((column) => row[column])));
+    if (rows.length > 0)
+      pages.push(rows.map((row) => JSON.stringify(columns.map((column) => row[column]))).join(',\n'));
     lastKey = rows.at(-1)?.[key] ?? null;
   } while (lastKey !== null);
-  return `{"columns":${JSON.stringify(columns)},"rows":[\n${lines.join(',\n')}\n]}\n`;
+  return `{"columns":${JSON.stringify(columns)},"rows":[\n${pages.join(',\n')}\n]}\n`;
 };
 
 /** Validates the output of `serializeTable` and returns its rows as objects. */

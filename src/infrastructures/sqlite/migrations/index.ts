@@ -19,6 +19,8 @@ const enableForeignKeys = async (sqlClient: SqlClient): Promise<void> => {
 /** Configures the connection and applies pending migrations, each in one transaction. Refuses a newer schema. */
 export const prepareDatabase = async (sqlClient: SqlClient): Promise<void> => {
   await enableForeignKeys(sqlClient);
+  // Up to 16 MB. With the default 2 MB, bulk writes keep evicting the pages of the UUID indexes.
+  await sqlClient.queryRows('PRAGMA cache_size = -16384');
   const { user_version: storedVersion } = await querySingleRow<{ user_version: number }>(
     sqlClient,
     'PRAGMA user_version',
