@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../contexts/PaletteContext';
@@ -16,26 +16,28 @@ export type ActionButtonProps = {
   isDisabled?: boolean;
 };
 
-export const ActionButton = ({
-  label,
-  onPress,
-  accessibilityLabel = label,
-  variant = 'filled',
-  tone = 'accent',
-  isDisabled,
-}: ActionButtonProps): ReactNode => {
-  const color = usePalette()[tone];
-  const isFilled = variant === 'filled';
-  return (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} disabled={isDisabled}>
-      <View style={[styles[variant], { borderColor: color }, isFilled && { backgroundColor: color }]}>
-        <AppText variant="action" tone={isFilled ? 'onAccent' : tone} style={styles.label}>
-          {label}
-        </AppText>
-      </View>
-    </Touchable>
-  );
-};
+export const ActionButton = memo(
+  ({
+    label,
+    onPress,
+    accessibilityLabel = label,
+    variant = 'filled',
+    tone = 'accent',
+    isDisabled,
+  }: ActionButtonProps): ReactNode => {
+    const color = usePalette()[tone];
+    const isFilled = variant === 'filled';
+    return (
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} disabled={isDisabled}>
+        <View style={[styles[variant], { borderColor: color }, isFilled && { backgroundColor: color }]}>
+          <AppText variant="action" tone={isFilled ? 'onAccent' : tone} style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 const FULL_SIZE = { flexGrow: 1, minHeight: 48, padding: 8, borderRadius: 8, justifyContent: 'center' } as const;
 

@@ -1,17 +1,17 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { formatStatusLetter, type Status } from '../../entities/status';
 import { usePalette } from '../contexts/PaletteContext';
 
-export const StatusBadge = ({ status }: { status: Status }): ReactNode => {
+export const StatusBadge = memo(({ status }: { status: Status }): ReactNode => {
   const colors = usePalette().status[status];
   return (
     <View style={[styles.badge, { backgroundColor: colors.fill, borderColor: colors.border }]}>
       <Text style={[styles.letter, { color: colors.text }]}>{formatStatusLetter(status)}</Text>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,23 +1,27 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StatusTotals } from '../../entities/standing';
-import { formatStatusTotals, MARKED_STATUSES } from '../../entities/status';
+import { formatStatusTotals, MARKED_STATUSES, type MarkedStatus } from '../../entities/status';
 import { AppText } from './AppText';
 import { StatusBadge } from './StatusBadge';
+
+const TallyEntry = memo(({ status, count }: { status: MarkedStatus; count: number }) => (
+  <View style={styles.entry}>
+    <StatusBadge status={status} />
+    <AppText variant="small">{count}</AppText>
+  </View>
+));
 
 export const StatusTally = ({ totals }: { totals: StatusTotals }): ReactNode => (
   <View accessible role="group" aria-label={formatStatusTotals(totals)} style={styles.tally}>
     {MARKED_STATUSES.map((status) => (
-      <View key={status} style={styles.entry}>
-        <StatusBadge status={status} />
-        <AppText variant="small">{totals[status]}</AppText>
-      </View>
+      <TallyEntry key={status} status={status} count={totals[status]} />
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
   tally: { flexGrow: 1, flexShrink: 1, maxWidth: 280, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  entry: { flexGrow: 1, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  entry: { flex: 1, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, type TextStyle, TouchableOpacity, type TouchableOpacityProps, View } from 'react-native';
 
 import type { SeatName } from '../../../entities/seatName';
-import type { Status } from '../../../entities/status';
+import { type Status, STATUSES } from '../../../entities/status';
 import { usePalette } from '../../contexts/PaletteContext';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../../styles/palette';
 import type { Frame } from './geometry';
 import { MAX_CELL_FONT_SCALE } from './useRoomGeometry';
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
+type Props = Omit<TouchableOpacityProps, 'style' | 'children'> & {
   accessibilityLabel: string;
   frame: Frame;
   seatNo: string | null;
@@ -30,18 +31,13 @@ export const SeatTile = ({
   name,
   status = 'Unmarked',
   isHighlighted,
-  ...pressableProps
+  ...touchableProps
 }: Props): ReactNode => {
   const palette = usePalette();
-  const colors = palette.status[status];
-  const textColor = { color: name ? colors.text : palette.secondary };
+  const colorStyles = (palette.isDark ? DARK_STYLES : LIGHT_STYLES)[status];
+  const textColor = name ? colorStyles.text : colorStyles.emptyText;
   const largeText = frame.width >= LARGE_TILE_WIDTH && styles.largeText;
-  const tileStyle = [
-    styles.tile,
-    frame,
-    { backgroundColor: colors.fill, borderColor: colors.border },
-    !name && styles.empty,
-  ];
+  const tileStyle = [styles.tile, frame, colorStyles.tile, !name && styles.empty];
 
   const content = (
     <>
@@ -49,7 +45,7 @@ export const SeatTile = ({
         {seatNo}
       </Text>
       {status !== 'Unmarked' && (
-        <Text {...TEXT_PROPS} style={[styles.letter, textColor]}>
+        <Text maxFontSizeMultiplier={MAX_CELL_FONT_SCALE} style={[styles.letter, textColor]}>
           {status}
         </Text>
       )}
@@ -67,24 +63,41 @@ export const SeatTile = ({
     </>
   );
 
-  if (!pressableProps.onPress) {
+  if (!touchableProps.onPress) {
     return (
       <View accessible role="group" aria-label={accessibilityLabel} style={tileStyle}>
         {content}
       </View>
     );
   }
+  // Unlike Pressable, this shows a press without re-rendering.
   return (
-    <Pressable
-      {...pressableProps}
+    <TouchableOpacity
+      {...touchableProps}
       role="button"
       aria-label={accessibilityLabel}
-      style={({ pressed }) => [tileStyle, pressed && styles.pressed]}
+      activeOpacity={0.6}
+      style={tileStyle}
     >
       {content}
-    </Pressable>
+    </TouchableOpacity>
   );
 };
+
+type ColorStyles = Record<Status, Record<'tile' | 'text' | 'emptyText', TextStyle>>;
+
+// Built once per palette, because panning mounts many seats.
+const createColorStyles = (palette: Palette): ColorStyles => {
+  const entries = STATUSES.map((status) => {
+    const { fill, border, text } = palette.status[status];
+    const tile = { backgroundColor: fill, borderColor: border };
+    return [status, StyleSheet.create({ tile, text: { color: text }, emptyText: { color: palette.secondary } })];
+  });
+  return Object.fromEntries(entries);
+};
+
+const LIGHT_STYLES = createColorStyles(LIGHT_PALETTE);
+const DARK_STYLES = createColorStyles(DARK_PALETTE);
 
 const styles = StyleSheet.create({
   tile: {
@@ -97,11 +110,11 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   empty: { borderStyle: 'dashed' },
-  pressed: { opacity: 0.6 },
-  number: { flexGrow: 1, marginRight: 16, fontSize: 11 },
+  // Static text needs no layer of its own, which makes hit testing cheaper.
+  number: { position: 'static', flexGrow: 1, marginRight: 16, fontSize: 11 },
   letter: { position: 'absolute', top: 2, right: 5, fontSize: 16, fontWeight: '700' },
-  primaryName: { fontSize: 12, fontWeight: '600', textAlign: 'left' },
-  secondaryName: { fontSize: 11, textAlign: 'left' },
+  primaryName: { position: 'static', fontSize: 12, fontWeight: '600', textAlign: 'left' },
+  secondaryName: { position: 'static', fontSize: 11, textAlign: 'left' },
   largeText: { fontSize: 14 },
   highlight: { position: 'absolute', inset: -4, borderRadius: 9, borderWidth: 3, pointerEvents: 'none' },
 });

@@ -38,6 +38,8 @@ export const TRAY_LABEL_HEIGHT = 36;
 const CELL_GAP = 4;
 const NARROW_AISLE_SIZE = 10;
 const MAX_HEIGHT_FACTOR = 1.5;
+const MOUNT_STEP = 66;
+const OVERSCAN = 2 * MOUNT_STEP;
 
 const sumSizes = (sizes: number[]): number => sizes.reduce((total, size) => total + size + CELL_GAP, -CELL_GAP);
 
@@ -110,7 +112,21 @@ export const computeRoomGeometry = (options: GeometryOptions): RoomGeometry => {
   return { items: [...cellItems, ...trayItems], cellSize, roomSize, contentSize: { width: roomSize.width, height } };
 };
 
-export const areFramesIntersecting = (a: Frame, b: Frame): boolean =>
+/** Pads `viewport` and rounds it to steps, so that panning re-renders once per step instead of once per frame. */
+export const computeMountedArea = ({ left, top, width, height }: Frame): Frame => {
+  const roundToStep = (value: number): number => Math.round(value / MOUNT_STEP) * MOUNT_STEP;
+  return {
+    left: roundToStep(left) - OVERSCAN,
+    top: roundToStep(top) - OVERSCAN,
+    width: width + 2 * OVERSCAN,
+    height: height + 2 * OVERSCAN,
+  };
+};
+
+export const areFramesEqual = (a: Frame, b: Frame): boolean =>
+  a.left === b.left && a.top === b.top && a.width === b.width && a.height === b.height;
+
+const areFramesIntersecting = (a: Frame, b: Frame): boolean =>
   a.left <= b.left + b.width && b.left <= a.left + a.width && a.top <= b.top + b.height && b.top <= a.top + a.height;
 
 /** The gap between two items counts as part of them. */

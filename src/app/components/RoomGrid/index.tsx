@@ -1,9 +1,10 @@
-import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, type Ref, startTransition, useImperativeHandle, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../AppText';
 import {
-  areFramesIntersecting,
+  areFramesEqual,
+  computeMountedArea,
   findItemAtPoint,
   type Frame,
   GRID_PADDING,
@@ -11,6 +12,7 @@ import {
   type Point,
   type RoomGeometry,
 } from './geometry';
+import { type ItemRenderer, MountedItems } from './MountedItems';
 import { PanView, type PanViewHandle } from './PanView';
 
 export type RoomGridHandle = {
@@ -20,8 +22,6 @@ export type RoomGridHandle = {
   findItemAtAbsolutePoint: (point: Point) => Promise<GridItem | undefined>;
 };
 
-type ItemRenderer = (item: GridItem) => ReactNode;
-
 type Props = {
   ref?: Ref<RoomGridHandle>;
   geometry: RoomGeometry;
@@ -30,36 +30,37 @@ type Props = {
   onViewportChange?: (viewport: Frame) => void;
 };
 
-const OVERSCAN_CELL_COUNT = 2;
+/** Every screen has at least this much header and footer around the grid. */
+const MIN_BARS_HEIGHT = 200;
 
 const clampValue = (value: number, max: number): number => Math.max(0, Math.min(value, max));
 
-const MemoizedItem = memo(({ item, renderItem }: { item: GridItem; renderItem: ItemRenderer }) => renderItem(item));
-
 /** The room of the layout editor, the seating screen and the chart. Mounts only the items near the viewport. */
 export const RoomGrid = ({ ref, geometry, renderItem, onViewportChange }: Props): ReactNode => {
-  const { cellSize, contentSize, roomSize } = geometry;
+  const { contentSize, roomSize } = geometry;
   const windowSize = useWindowDimensions();
   const containerRef = useRef<View>(null);
   const panViewRef = useRef<PanViewHandle>(null);
-  const viewportRef = useRef<Frame>({ left: 0, top: 0, width: windowSize.width, height: windowSize.height });
-  // The scroll offset in whole cells, so that panning re-renders once per cell instead of once per frame.
-  const [columnOffset, setColumnOffset] = useState(0);
-  const [rowOffset, setRowOffset] = useState(0);
+  // The first render uses this estimate, so that it is complete without waiting for a layout event.
+  const estimatedViewport = { left: 0, top: 0, width: windowSize.width, height: windowSize.height - MIN_BARS_HEIGHT };
+  const viewportRef = useRef<Frame>(estimatedViewport);
+  const [mountedArea, setMountedArea] = useState<Frame>(estimatedViewport);
 
   const updateViewport = (changes: Partial<Frame>): void => {
-    const viewport = { ...viewportRef.current, ...changes };
-    viewportRef.current = viewport;
-    setColumnOffset(Math.round(viewport.left / cellSize.width));
-    setRowOffset(Math.round(viewport.top / cellSize.height));
-    onViewportChange?.(viewport);
+    viewportRef.current = { ...viewportRef.current, ...changes };
+    onViewportChange?.(viewportRef.current);
+    const area = computeMountedArea(viewportRef.current);
+    // Off-screen items mount in a transition, which yields to touches and frames.
+    startTransition(() => setMountedArea((current) => (areFramesEqual(current, area) ? current : area)));
   };
 
   const handleScroll = ({ x = viewportRef.current.left, y = viewportRef.current.top }: Partial<Point>): void =>
     updateViewport({ left: x, top: y });
 
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    updateViewport({ width: layout.width, height: layout.height });
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A hidden screen has no size. Its items stay mounted for when it returns.
+    if (layout.width > 0) updateViewport({ width: layout.width, height: layout.height });
+  };
 
   useImperativeHandle(ref, () => ({
     centerOnPoint: (point) => {
@@ -82,22 +83,10 @@ export const RoomGrid = ({ ref, geometry, renderItem, onViewportChange }: Props)
       }),
   }));
 
-  // The window bounds the viewport and is known before layout, so the first render is already complete.
-  const mountedArea = {
-    left: (columnOffset - OVERSCAN_CELL_COUNT) * cellSize.width,
-    top: (rowOffset - OVERSCAN_CELL_COUNT) * cellSize.height,
-    width: windowSize.width + 2 * OVERSCAN_CELL_COUNT * cellSize.width,
-    height: windowSize.height + OVERSCAN_CELL_COUNT * cellSize.height,
-  };
-
   return (
     <View ref={containerRef} style={styles.container} onLayout={handleLayout}>
       <PanView ref={panViewRef} contentSize={contentSize} onScroll={handleScroll}>
-        {geometry.items
-          .filter(({ frame }) => areFramesIntersecting(frame, mountedArea))
-          .map((item) => (
-            <MemoizedItem key={item.key} item={item} renderItem={renderItem} />
-          ))}
+        <MountedItems items={geometry.items} area={mountedArea} renderItem={renderItem} />
         {contentSize.height > roomSize.height && (
           <AppText
             variant="label"

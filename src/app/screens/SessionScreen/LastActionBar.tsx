@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 import { STATUS_NAMES } from '../../../entities/status';
 import { formatCount } from '../../../entities/text';
@@ -15,6 +15,10 @@ export const LastActionBar = ({ cache }: { cache: ChartCache }): ReactNode => {
   const { clock } = useSettings();
   const { lastAction } = useChartSummary(cache);
   const { runTask, errorMessage } = useAction('That could not be undone. Try again.');
+  const undoLastAction = useCallback(
+    () => runTask(() => attendanceService.undoLastAction(cache.chart.session.id)),
+    [attendanceService, cache, runTask],
+  );
 
   const [event] = lastAction;
   if (!event) return <Banner tone="secondary" message="Tap a seat to mark it. Hold it for details." />;
@@ -24,7 +28,6 @@ export const LastActionBar = ({ cache }: { cache: ChartCache }): ReactNode => {
       ? cache.getParticipant(event.studentId).fullName
       : formatCount(lastAction.length, 'student');
   const suffix = ` · ${STATUS_NAMES[event.to]} · ${formatTimeWithSeconds(event.at, clock)}`;
-  const undoAction = { label: 'Undo', onPress: () => runTask(() => attendanceService.undoLastAction(event.sessionId)) };
 
   return (
     <>
@@ -32,7 +35,7 @@ export const LastActionBar = ({ cache }: { cache: ChartCache }): ReactNode => {
       <Banner
         message={event.isUndo ? `Undone: ${subject}` : subject}
         suffix={suffix}
-        action={event.isUndo ? undefined : undoAction}
+        action={event.isUndo ? undefined : { label: 'Undo', onPress: undoLastAction }}
       />
     </>
   );
