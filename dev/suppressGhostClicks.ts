@@ -1,5 +1,4 @@
-const findModal = (target: EventTarget | null): Element | null =>
-  target instanceof Element ? target.closest('[aria-modal]') : null;
+const SHEET_SELECTOR = '[aria-modal]';
 
 /**
  * A phone delivers a touch only to the view where it began. A browser also clicks whatever is under the finger when
@@ -7,8 +6,6 @@ const findModal = (target: EventTarget | null): Element | null =>
  */
 export const suppressGhostClicks = (): void =>
   window.addEventListener('touchend', (event) => {
-    const [touch] = event.changedTouches;
-    if (!touch || !event.cancelable) return;
-    if (findModal(event.target) !== findModal(document.elementFromPoint(touch.clientX, touch.clientY)))
-      event.preventDefault();
+    const touchedSheet = (event.target as Element).closest(SHEET_SELECTOR);
+    if (event.cancelable && touchedSheet !== document.querySelector(SHEET_SELECTOR)) event.preventDefault();
   });

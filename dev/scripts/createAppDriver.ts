@@ -38,6 +38,7 @@ export const createCsvFile = (text: string): FileContent => ({
 
 /** Runs in the page. The store and key are those of `openBrowserDatabase`. */
 const STORE_DATABASE_SCRIPT = `fetch('/database').then((response) => response.bytes()).then((bytes) => new Promise((resolve) => {
+  localStorage.clear();
   const request = indexedDB.open('keyval-store');
   request.onupgradeneeded = () => request.result.createObjectStore('keyval');
   request.onsuccess = () => {

@@ -89,3 +89,16 @@ test('the session log lists the whole class with End and Reopen', async ({ app }
       '09:14:52, Session reopened',
     ]);
 });
+
+test('times recorded on both sides of a daylight-saving change stay as the clock showed them', async ({ app }) => {
+  for (const utcTime of ['2027-03-28T00:59:59Z', '2027-03-28T01:00:01Z']) {
+    await app.page.clock.setFixedTime(utcTime);
+    await app.tapSeats(1);
+  }
+  await app.openDetail(1);
+  await expectHistory(
+    app,
+    '28 Mar 2027, 01:59:59, Late to Present, Tap',
+    '28 Mar 2027, 03:00:01, Present to Absent, Tap',
+  );
+});

@@ -56,13 +56,13 @@ test.describe('with the lock on and a prompt that is cancelled', () => {
 
   test('the app is locked at launch even with unreadable settings', async ({ app }) => {
     await app.page.evaluate(() => localStorage.setItem('settings', '{broken'));
-    await app.reloadApp();
+    await app.page.reload();
     await expectOnlyLockScreen(app);
   });
 
   test('a device without a screen lock opens with an explanation', async ({ app }) => {
     await app.setPanelSwitch('Screen lock', 'none');
-    await app.reloadApp();
+    await app.page.reload();
     await expect(app.findText('no longer has a screen lock')).toBeVisible();
     await app.tapControl('Continue');
     await expect(app.findControl('Resume Lab A')).toBeVisible();

@@ -9,7 +9,7 @@ test.describe('in a seated class of three', () => {
   test('marks survive a reload and Courses offers to resume', async ({ app }) => {
     await app.tapSeats(1, 2, 2);
     await expect(app.findControl('1 Present, 1 Absent, 0 Late, 0 Excused', 'group')).toBeVisible();
-    await app.reloadApp();
+    await app.page.reload();
     await app.tapControl('Resume Lab A');
     await expect
       .poll(() => app.listLabels(app.findControl(/^Seat/)))

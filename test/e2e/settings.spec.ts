@@ -41,7 +41,7 @@ test('Excused joins the tap cycle', async ({ app }) => {
 
 test('the 12-hour clock survives a restart', async ({ app }) => {
   await chooseOption(app, 'Time format', '12-hour');
-  await app.reloadApp();
+  await app.page.reload();
   await expect(app.findText('session open since 9:00 AM')).toBeVisible();
 });
 

@@ -12,7 +12,7 @@ test('acceptance 1: a fresh install shows the empty state and no sample data', a
 test('a corrupt database gives an error screen and is not reset', async ({ app }) => {
   await app.openWithDatabase(Buffer.from('not a database '.repeat(100)));
   await app.tapControl('Try again');
-  await app.reloadApp();
+  await app.page.reload();
   await expect(app.findText('Your records could not be opened')).toBeVisible();
 });
 
@@ -25,7 +25,7 @@ test('a newer database asks for an update', async ({ app }) => {
 
 test('a failed start can be retried', async ({ app }) => {
   await app.setPanelSwitch('Database', 'reads fail');
-  await app.reloadApp();
+  await app.page.reload();
   await expect(app.findControl('Try again')).toBeVisible();
   await app.setPanelSwitch('Database', 'works');
   await app.tapControl('Try again');
