@@ -2,7 +2,7 @@ import { createBackup, createPopulatedApp, importRoster, restoreBackup } from '.
 import { STARTER_TEMPLATE } from '../entities/emailTemplate';
 import { createLayout } from '../entities/layout';
 
-const FAILING_STATEMENT = { sql: 'INSERT INTO courses (id) VALUES (NULL)' };
+const FAILING_STATEMENT = { sql: "INSERT INTO courses (id, name) VALUES ('id', NULL)" };
 const COURSE = { name: 'Algebra', code: '', term: '' };
 const SECTION = { label: 'B', meetingWeekdays: [1] };
 

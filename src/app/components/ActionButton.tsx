@@ -28,7 +28,12 @@ export const ActionButton = memo(
     const color = usePalette()[tone];
     const isFilled = variant === 'filled';
     return (
-      <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} disabled={isDisabled}>
+      <Touchable
+        accessibilityLabel={accessibilityLabel}
+        onPress={onPress}
+        disabled={isDisabled}
+        style={(isFilled || variant === 'outlined') && styles.fullSizeTarget}
+      >
         <View style={[styles[variant], { borderColor: color }, isFilled && { backgroundColor: color }]}>
           <AppText variant="action" tone={isFilled ? 'onAccent' : tone} style={styles.label}>
             {label}
@@ -42,6 +47,7 @@ export const ActionButton = memo(
 const FULL_SIZE = { flexGrow: 1, minHeight: 48, padding: 8, borderRadius: 8, justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
+  fullSizeTarget: { flexGrow: 1 },
   filled: FULL_SIZE,
   outlined: { ...FULL_SIZE, borderWidth: 1 },
   compact: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: 6, borderWidth: 1 },

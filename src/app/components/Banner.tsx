@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../contexts/PaletteContext';
-import { CONTENT_COLUMN, GUTTER, MIN_TOUCH_SIZE } from '../styles/metrics';
+import { CONTENT_COLUMN, GUTTER, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '../styles/metrics';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 
@@ -38,7 +38,7 @@ export const Banner = ({ message, suffix, tone = 'text', action }: Props): React
             {message}
           </AppText>
           {suffix ? (
-            <AppText variant="small" tone={tone} maxFontSizeMultiplier={1.2}>
+            <AppText variant="small" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {suffix}
             </AppText>
           ) : null}

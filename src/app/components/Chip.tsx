@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../contexts/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '../styles/metrics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,12 @@ export const Chip = ({ label, accessibilityLabel = label, role = 'radio', isSele
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? palette.accent : palette.raised }]}>
-        <AppText variant="label" tone={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
+        <AppText
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant="label"
+          tone={isSelected ? 'onAccent' : 'text'}
+          numberOfLines={1}
+        >
           {label}
         </AppText>
       </View>

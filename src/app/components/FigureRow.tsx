@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTENT_COLUMN } from '../styles/metrics';
+import { CONTENT_COLUMN, MAX_BAR_FONT_SCALE } from '../styles/metrics';
 import type { TextTone } from '../styles/palette';
 import { AppText } from './AppText';
 
@@ -11,7 +11,7 @@ export const FigureRow = ({ figures }: { figures: Figure[] }): ReactNode => (
   <View style={styles.row}>
     {figures.map(({ value, label, tone }) => (
       <View key={label} accessible role="group" aria-label={`${value} ${label}`} style={styles.figure}>
-        <AppText variant="figure" tone={value === 0 ? 'secondary' : tone} maxFontSizeMultiplier={1.3}>
+        <AppText variant="figure" tone={value === 0 ? 'secondary' : tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {value}
         </AppText>
         <AppText variant="caption" tone="secondary" style={styles.label}>

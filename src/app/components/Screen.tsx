@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../contexts/PaletteContext';
 import { useLockState } from '../queries/useLockState';
-import { MIN_TOUCH_SIZE } from '../styles/metrics';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -55,11 +55,24 @@ export const Screen = ({ title, subtitle, isTopLevel, actions = [], children }: 
             )}
           </View>
           <View style={styles.fill}>
-            <AppText role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle" style={styles.centered}>
+            <AppText
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              style={styles.centered}
+            >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" tone="secondary" numberOfLines={2} style={styles.centered}>
+              <AppText
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                variant="caption"
+                tone="secondary"
+                numberOfLines={2}
+                style={styles.centered}
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -41,7 +41,7 @@ export const SegmentedTabs = <Value extends string>({ tabs, value, onChange }: P
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  tabs: { ...CONTENT_COLUMN, flexDirection: 'row', paddingHorizontal: 8 },
-  tab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4, borderBottomWidth: 2 },
+  tabs: { ...CONTENT_COLUMN, flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 8 },
+  tab: { flexGrow: 1, paddingHorizontal: 4, borderBottomWidth: 2 },
   label: { fontWeight: '600', textAlign: 'center' },
 });

@@ -3,12 +3,15 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { formatStatusLetter, type Status } from '../../entities/status';
 import { usePalette } from '../contexts/PaletteContext';
+import { MAX_BAR_FONT_SCALE } from '../styles/metrics';
 
 export const StatusBadge = memo(({ status }: { status: Status }): ReactNode => {
   const colors = usePalette().status[status];
   return (
     <View style={[styles.badge, { backgroundColor: colors.fill, borderColor: colors.border }]}>
-      <Text style={[styles.letter, { color: colors.text }]}>{formatStatusLetter(status)}</Text>
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.letter, { color: colors.text }]}>
+        {formatStatusLetter(status)}
+      </Text>
     </View>
   );
 });

@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StatusTotals } from '../../entities/standing';
 import { formatStatusTotals, MARKED_STATUSES, type MarkedStatus } from '../../entities/status';
+import { MAX_BAR_FONT_SCALE } from '../styles/metrics';
 import { AppText } from './AppText';
 import { StatusBadge } from './StatusBadge';
 
 const TallyEntry = memo(({ status, count }: { status: MarkedStatus; count: number }) => (
   <View style={styles.entry}>
     <StatusBadge status={status} />
-    <AppText variant="small">{count}</AppText>
+    <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="small">
+      {count}
+    </AppText>
   </View>
 ));
 
@@ -22,6 +25,6 @@ export const StatusTally = ({ totals }: { totals: StatusTotals }): ReactNode => 
 );
 
 const styles = StyleSheet.create({
-  tally: { flexGrow: 1, flexShrink: 1, maxWidth: 280, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  entry: { flex: 1, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  tally: { flexGrow: 1, maxWidth: 280, flexDirection: 'row', gap: 4 },
+  entry: { flexGrow: 1, minWidth: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

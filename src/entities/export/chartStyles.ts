@@ -9,7 +9,7 @@ h2 { margin: 3mm 0 0; font-size: 10pt; page-break-after: avoid; }
 p { margin: 1.5mm 0; }
 table { width: 100%; table-layout: fixed; border-spacing: 1mm; }
 tr { page-break-inside: avoid; }
-td { box-sizing: border-box; height: 13mm; padding: 1mm; vertical-align: top; font-size: 8pt; overflow-wrap: break-word; }
+td { box-sizing: border-box; height: 13mm; padding: 1mm; vertical-align: top; font-size: 8.5pt; overflow-wrap: break-word; }
 td b { float: right; font-size: 12pt; line-height: 1; }
 td small { display: block; }
 .legend b { display: inline-block; width: 5mm; margin-right: 1mm; text-align: center; }

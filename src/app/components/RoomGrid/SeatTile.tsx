@@ -70,11 +70,11 @@ export const SeatTile = ({
       </View>
     );
   }
-  // Unlike Pressable, this shows a press without re-rendering.
+  // Unlike Pressable, this shows a press without re-rendering. It does not forward the `role` prop.
   return (
     <TouchableOpacity
       {...touchableProps}
-      role="button"
+      accessibilityRole="button"
       aria-label={accessibilityLabel}
       activeOpacity={0.6}
       style={tileStyle}

@@ -5,7 +5,7 @@ import { CELL_KINDS, type CellKind } from '../../../entities/layout';
 import { PAINT_SCOPES } from '../../../entities/layoutEditing';
 import { AppText } from '../../components/AppText';
 import { Chip, ChipRow } from '../../components/Chip';
-import { CONTENT_COLUMN, GUTTER } from '../../styles/metrics';
+import { CONTENT_COLUMN, GUTTER, MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 
 const TOOL_TARGETS = [...PAINT_SCOPES, 'Seat number'] as const;
 
@@ -21,7 +21,7 @@ export const ToolPalette = ({
   const isPainting = tool.target !== 'Seat number';
   return (
     <View style={styles.palette}>
-      <AppText variant="caption" tone="secondary">
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="caption" tone="secondary">
         Paint with
       </AppText>
       <ChipRow>
@@ -34,7 +34,7 @@ export const ToolPalette = ({
           />
         ))}
       </ChipRow>
-      <AppText variant="caption" tone="secondary">
+      <AppText maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="caption" tone="secondary">
         A tap changes the
       </AppText>
       <ChipRow>
