@@ -36,7 +36,7 @@ export const parseGridSize = (text: string): number | null => {
   return size >= 1 && size <= MAX_GRID_SIZE ? size : null;
 };
 
-/** Returns a room of seats, slightly wider than deep, that holds `studentCount` students where the size limit allows. */
+/** Returns a room of seats, slightly wider than deep, that holds `studentCount` students, up to the size limit. */
 export const suggestLayout = (studentCount: number): Layout => {
   const seatCount = studentCount || DEFAULT_SEAT_COUNT;
   const cols = Math.min(MAX_GRID_SIZE, Math.ceil(Math.sqrt(seatCount * COLUMNS_PER_ROW)));

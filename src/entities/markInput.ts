@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from './text';
 
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 
 export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`);
 export const reasonSchema = createTextSchema(300);

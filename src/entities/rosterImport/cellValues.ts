@@ -7,13 +7,15 @@ const PLACEHOLDER = /^(?:[-–—?.]+|n\/?a|nan|null|none|unknown|tb[ad]|(?:ref|
 const CJK_NAME = /^[\u1100-\u11ff\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af\ud840-\ud8bf\uf900-\ufaff\uff66-\uff9f]/;
 /** A whole number that an exporter wrote as a decimal or with thousands separators: `740115.0`, `740,115`. */
 const FORMATTED_INTEGER = /^(?:\d{5,}\.0+|\d{1,3}(?:,\d{3})+(?:\.0+)?)$/;
+/** Far above every field's limit. Normalising a cell of several megabytes would exhaust the heap. */
+const MAX_CELL_LENGTH = 4096;
 const PLAIN_ID = /^[A-Za-z]*\d+$/;
 const ID_LIKE = /^[a-z]{0,4}[-_/]?\d[\w./-]*$/i;
 const DATE_OR_DECIMAL = /^\d{1,4}[-./]\d{1,2}(?:[-./]\d{1,4})?$/;
 
 export const cleanCell = (cell: string | undefined): string => {
   if (!cell) return '';
-  const text = normalizeText(cell);
+  const text = normalizeText(cell.trim().slice(0, MAX_CELL_LENGTH));
   return text.startsWith('=') ? text.replace(TEXT_FORMULA, '$1').trim() : text;
 };
 

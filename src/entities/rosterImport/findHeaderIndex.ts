@@ -4,6 +4,7 @@ import { countLabelledFields } from './classifyHeader';
 import { HEADER_SEARCH_ROW_COUNT } from './limits';
 import type { RosterRow } from './parseRosterRows';
 
+const SEARCHED_COLUMN_COUNT = 300;
 const LOOKAHEAD_ROW_COUNT = 3;
 
 const isDataCell = (cell: string | undefined): boolean => {
@@ -62,6 +63,6 @@ const findByShape = (table: string[][]): number | null => {
 
 /** Returns the header's index in `rows`, or null if the students start without a header. */
 export const findHeaderIndex = (rows: RosterRow[]): number | null => {
-  const table = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.cells);
+  const table = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.cells.slice(0, SEARCHED_COLUMN_COUNT));
   return findByHeaderWords(table) ?? findByShape(table);
 };

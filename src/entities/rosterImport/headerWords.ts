@@ -24,7 +24,7 @@ export const HEADER_WORDS = {
 
   familyName: `last name, last, family name, family, surname, lname, nachname, familienname, zuname
     nom de famille, nom d’usage, nom usuel, nom patronymique, apellido, apellidos, primer apellido, apellido paterno
-    sobrenome, apelido, último nome, 성, 성씨, 姓, 姓氏, 苗字, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب`,
+    apellido 1, sobrenome, apelido, último nome, 성, 성씨, 姓, 姓氏, 苗字, اسم العائلة, الاسم الأخير, الاسم العائلي, اللقب`,
 
   email: `email, email address, emails, mail, email id, email addr, e-mail-adresse, mailadresse
     courriel, adresse e-mail, adresse mail, adresse de courriel, adresse électronique, mél
@@ -50,7 +50,7 @@ export const HEADER_WORDS = {
   studentId: `student id, id number, id no, sid, university id, institution id, institutional id, campus id, college id
     roll number, roll no, uin, id-nummer, studierenden id, studenten id, identifiant étudiant, id étudiant
     numéro d’identification, número de id, número de identificación, id estudiante, id de estudiante, id alumno
-    número de identificação, ra, 학생 id, 学生 id, رقم التسجيل`,
+    número de identificação, dni, ra, 학생 id, 学生 id, رقم التسجيل`,
 
   plainId: 'id, identifier, uid, identifiant, identificador, kennung, código',
 

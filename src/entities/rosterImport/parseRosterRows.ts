@@ -16,11 +16,11 @@ const MAX_LINE_OR_QUOTE_COUNT = 1_100_000;
 const TOO_MANY_CELLS_MESSAGE =
   'This file has too many rows or columns to be a class list. Copy the name, student ID and e-mail columns to a new sheet and save that.';
 
-const exceedsOccurrences = (text: string, character: string, maxCount: number): boolean => {
-  if (text.length <= maxCount) return false;
+const assertMaxOccurrences = (text: string, character: string, maxCount: number): void => {
+  if (text.length <= maxCount) return;
   let count = 0;
   for (let index = text.indexOf(character); index >= 0; index = text.indexOf(character, index + 1)) count += 1;
-  return count > maxCount;
+  if (count > maxCount) throw createUserError(TOO_MANY_CELLS_MESSAGE);
 };
 
 // A loop, because a regular expression anchored at the end is quadratic on long blank runs.
@@ -63,18 +63,18 @@ const parseDelimitedText = (text: string, delimiter: string): RosterRow[] => {
 
 /** Returns at least one row, or throws a user error. */
 export const parseRosterRows = (fileText: string): RosterRow[] => {
+  const trimmedText = trimTrailingBlankRows(fileText);
+  for (const character of '\r\n"') assertMaxOccurrences(trimmedText, character, MAX_LINE_OR_QUOTE_COUNT);
+
   // Papa handles one kind of line end per file.
-  const normalizedText = trimTrailingBlankRows(fileText).replace(/\r\n?/g, '\n');
+  const normalizedText = trimmedText.replace(/\r\n?/g, '\n');
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(normalizedText) ?? [];
   const text = normalizedText.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(text);
+  assertMaxOccurrences(text, delimiter, MAX_DELIMITER_COUNT);
 
-  const hasTooManyCells =
-    exceedsOccurrences(text, delimiter, MAX_DELIMITER_COUNT) ||
-    ['\n', '"'].some((character) => exceedsOccurrences(text, character, MAX_LINE_OR_QUOTE_COUNT));
-  if (hasTooManyCells) throw createUserError(TOO_MANY_CELLS_MESSAGE);
-
-  const rows = parseDelimitedText(removeSpacesBeforeQuotes(text, delimiter), delimiter);
+  // Papa accepts a space after a closing quote only before a delimiter or line break.
+  const rows = parseDelimitedText(`${removeSpacesBeforeQuotes(text, delimiter)}\n`, delimiter);
   if (rows.length === 0)
     throw createUserError('This file is empty. Export the class list again and choose the new file.');
   return rows;

@@ -14,6 +14,10 @@ test('reads quoted names after a space', () => {
   expect(readRoster('ID, Name\nS1, "Lee, Ann"').students[0].fullName).toBe('Lee, Ann');
 });
 
+test('reads a last row that ends in a space after a quote', () => {
+  expect(readRoster('Name,ID\n"Ann" ,"S1" ').students).toHaveLength(1);
+});
+
 test('finds semicolons when every line also has a comma', () => {
   expect(readRoster('Last, First;ID\nLee, Ann;S1\nAdler, Ben;S2\n').students[1]).toMatchObject({
     fullName: 'Adler, Ben',
@@ -42,6 +46,8 @@ test.each([
     /no header row/,
   ],
   ['students with a missing score and no header', 'Ann Lee,4401,n/a,7.5\nBen Adler,4402,8,9', /no header row/],
+  ['rows packed into one cell', '"Name,ID"\n"Ann Lee,4401"', /packed into one cell/],
+  ['millions of line breaks', `Name,ID${'\r'.repeat(7_000_000)}x`, /too many rows or columns/],
   ['a stray quote', 'Name,ID\nAnn,S1\n"Bob" Lee,S2\nCy,S3', /quote.* row 3/],
   ['students under a title without a header', 'Class list\nAnn Lee,4401\nBen Adler,4402', /no header row/],
 ])('refuses %s', (_, content, expectedMessage) => {
