@@ -89,11 +89,22 @@ test('a seat’s accessibility action opens the detail sheet', async () => {
   expect(await findButton('Edit status')).toBeTruthy();
 });
 
-test('a screen reader can reorder the statuses', async () => {
+const openSettings = async () => {
   await launchApp();
   await pressButton('Open menu');
   // The drawer becomes accessible through an animated prop, which the test renderer does not update.
   await act(async () => fireEvent.press(screen.getByLabelText('Settings', { includeHiddenElements: true })));
+};
+
+test('a native switch carries its label', async () => {
+  await openSettings();
+  expect((await screen.findByRole('switch', { name: 'Haptic feedback' })).props.accessibilityLabel).toBe(
+    'Haptic feedback',
+  );
+});
+
+test('a screen reader can reorder the statuses', async () => {
+  await openSettings();
   fireEvent(await screen.findByLabelText('Reorder Absent, position 2'), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveDown' },
   });

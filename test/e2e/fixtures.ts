@@ -78,7 +78,7 @@ export const createApp = async (page) => {
   return app;
 };
 
-/** `app` is a fresh install on Tuesday 12 January 2027 at 09:00. Console warnings and outside requests fail the test. */
+/** `app` is a fresh install on 12 January 2027 at 09:00. Console warnings and outside requests fail the test. */
 export const test = baseTest.extend({
   app: async ({ page }, provideFixture) => {
     const problems = [];

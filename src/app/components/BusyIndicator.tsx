@@ -8,7 +8,7 @@ export const BusyIndicator = ({ message }: { message?: string }): ReactNode => {
   const palette = usePalette();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message ?? 'Loading'} color={palette.accent} />
+      <ActivityIndicator accessibilityLabel={message ?? 'Loading'} color={palette.accent} />
       {message ? <AppText tone="secondary">{message}</AppText> : null}
     </View>
   );

@@ -19,7 +19,7 @@ export const ProgressStatus = ({
   if (progress === null) return <Banner tone="error" message={errorMessage} />;
   return (
     <View style={styles.row}>
-      <ActivityIndicator aria-label={label} color={palette.accent} />
+      <ActivityIndicator accessibilityLabel={label} color={palette.accent} />
       <AppText variant="small" tone="secondary">
         {progress > 0 ? `${label}… ${Math.round(progress * 100)}%` : `${label}…`}
       </AppText>

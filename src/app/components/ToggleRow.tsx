@@ -18,7 +18,7 @@ export const SwitchRow = ({ title, subtitle, value, onChange, isDisabled }: Prop
   const palette = usePalette();
   const control = (
     <Switch
-      aria-label={title}
+      accessibilityLabel={title}
       value={value}
       disabled={isDisabled}
       hitSlop={12}

@@ -16,7 +16,7 @@ const MountedRow = memo(({ items, minX, maxX, renderItem }: RowProps) =>
     .map((item) => <MountedItem key={item.key} item={item} renderItem={renderItem} />),
 );
 
-/** Renders the items that intersect `area`. They are grouped by row, because React visits every sibling of an update. */
+/** Renders the items that intersect `area`, grouped by row because React visits every sibling of an update. */
 export const MountedItems = ({ items, area, renderItem }: Props): ReactNode => {
   const rows = useMemo(() => [...groupItems(items, ({ frame }) => frame.top)], [items]);
   return rows

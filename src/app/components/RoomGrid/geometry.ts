@@ -34,7 +34,7 @@ export type GeometryOptions = {
 type Track = { start: number; size: number };
 
 export const GRID_PADDING = 12;
-export const TRAY_LABEL_HEIGHT = 36;
+const TRAY_LABEL_HEIGHT = 36;
 const CELL_GAP = 4;
 const NARROW_AISLE_SIZE = 10;
 const MAX_HEIGHT_FACTOR = 1.5;

@@ -69,6 +69,8 @@ export const RoomGrid = ({ ref, geometry, renderItem, onViewportChange }: Props)
         x: clampValue(point.x - width / 2, contentSize.width - width),
         y: clampValue(point.y - height / 2, contentSize.height - height),
       };
+      // After a jump nothing visible is mounted yet, so that part cannot wait for the transition.
+      setMountedArea({ left: offset.x, top: offset.y, width, height });
       panViewRef.current?.scrollTo(offset);
       handleScroll(offset);
     },
@@ -83,10 +85,17 @@ export const RoomGrid = ({ ref, geometry, renderItem, onViewportChange }: Props)
       }),
   }));
 
+  // When the room shrinks, the scroll view moves back inside it before it reports the new offset.
+  const clampedArea = {
+    ...mountedArea,
+    left: Math.min(mountedArea.left, Math.max(0, contentSize.width - mountedArea.width)),
+    top: Math.min(mountedArea.top, Math.max(0, contentSize.height - mountedArea.height)),
+  };
+
   return (
-    <View ref={containerRef} style={styles.container} onLayout={handleLayout}>
+    <View ref={containerRef} collapsable={false} style={styles.container} onLayout={handleLayout}>
       <PanView ref={panViewRef} contentSize={contentSize} onScroll={handleScroll}>
-        <MountedItems items={geometry.items} area={mountedArea} renderItem={renderItem} />
+        <MountedItems items={geometry.items} area={clampedArea} renderItem={renderItem} />
         {contentSize.height > roomSize.height && (
           <AppText
             variant="label"
