@@ -15,7 +15,9 @@ export const ScrollList = <Item,>(props: FlatListProps<Item>): ReactNode => (
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
     initialNumToRender={14}
-    windowSize={7}
+    maxToRenderPerBatch={4}
+    updateCellsBatchingPeriod={16}
+    windowSize={5}
     {...props}
   />
 );

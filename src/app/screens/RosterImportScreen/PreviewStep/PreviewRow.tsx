@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { type CheckedRow, isRejectedRow, isWarnedRow } from '../../../../entities/rosterImport/checkRows';
 import { getImportOutcome, type ImportEntry, listChangedFields } from '../../../../entities/rosterImport/planImport';
@@ -36,36 +36,32 @@ const describeRow = ({ isOmitted, error, warnings }: CheckedRow): Line[] => {
   return error ? [{ text: error, tone: 'error' }] : warnings.map((text) => ({ text, tone: 'warning' }));
 };
 
-export const PreviewRow = ({
-  item: { row, entry },
-  onEdit,
-}: {
-  item: PreviewItem;
-  onEdit: (row: CheckedRow) => void;
-}): ReactNode => {
-  // Among merged rows, the last one supplies the values.
-  const editableRow = entry?.rows.at(-1) ?? row;
-  const { fullName, studentNumber } = editableRow.values;
-  const lines = [...(entry ? describeEntry(entry) : []), ...describeRow(editableRow)];
-  const actionLabel = isRejectedRow(editableRow) || isWarnedRow(editableRow) ? 'Fix' : 'Edit';
+export const PreviewRow = memo(
+  ({ item: { row, entry }, onEdit }: { item: PreviewItem; onEdit: (row: CheckedRow) => void }): ReactNode => {
+    // Among merged rows, the last one supplies the values.
+    const editableRow = entry?.rows.at(-1) ?? row;
+    const { fullName, studentNumber } = editableRow.values;
+    const lines = [...(entry ? describeEntry(entry) : []), ...describeRow(editableRow)];
+    const actionLabel = isRejectedRow(editableRow) || isWarnedRow(editableRow) ? 'Fix' : 'Edit';
 
-  return (
-    <ListRow
-      title={[`Row ${row.rowNumber}`, truncateText(fullName || studentNumber)].filter(Boolean).join(' · ')}
-      button={
-        <ActionButton
-          variant="compact"
-          label={actionLabel}
-          accessibilityLabel={`${actionLabel} row ${row.rowNumber}`}
-          onPress={() => onEdit(editableRow)}
-        />
-      }
-    >
-      {lines.map(({ text, tone }) => (
-        <AppText key={text} variant="caption" tone={tone}>
-          {text}
-        </AppText>
-      ))}
-    </ListRow>
-  );
-};
+    return (
+      <ListRow
+        title={[`Row ${row.rowNumber}`, truncateText(fullName || studentNumber)].filter(Boolean).join(' · ')}
+        button={
+          <ActionButton
+            variant="compact"
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} row ${row.rowNumber}`}
+            onPress={() => onEdit(editableRow)}
+          />
+        }
+      >
+        {lines.map(({ text, tone }) => (
+          <AppText key={text} variant="caption" tone={tone}>
+            {text}
+          </AppText>
+        ))}
+      </ListRow>
+    );
+  },
+);
