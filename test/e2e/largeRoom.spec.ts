@@ -79,3 +79,8 @@ test('the position in the room survives a bulk action and the session log', asyn
   await app.tapButtons('Mark the rest…', /as Present/, 'Session options', 'Session log', 'Back');
   await expect(app.findSeat(130)).toBeInViewport();
 });
+
+test('the map shows a mark in its status colour', async ({ app }) => {
+  await app.tapSeats(2, 2);
+  await expect(findMap(app).locator('path[fill="#C9293F"]')).toHaveAttribute('d', /^M78 12[^M]*$/);
+});

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextStyle, TouchableOpacity, type TouchableOpacityProps, View } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  type TextStyle,
+  TouchableWithoutFeedback,
+  type TouchableWithoutFeedbackProps,
+  View,
+} from 'react-native';
 
 import type { SeatName } from '../../../entities/seatName';
 import { type Status, STATUSES } from '../../../entities/status';
@@ -8,7 +15,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../../styles/palette'
 import type { Frame } from './geometry';
 import { MAX_CELL_FONT_SCALE } from './useRoomGeometry';
 
-type Props = Omit<TouchableOpacityProps, 'style' | 'children'> & {
+type Props = Omit<TouchableWithoutFeedbackProps, 'style' | 'children'> & {
   accessibilityLabel: string;
   frame: Frame;
   seatNo: string | null;
@@ -70,17 +77,11 @@ export const SeatTile = ({
       </View>
     );
   }
-  // Unlike Pressable, this shows a press without re-rendering. It does not forward the `role` prop.
+  // The seat's new colour or highlight is the feedback. A pressed state would add two renders to every tap.
   return (
-    <TouchableOpacity
-      {...touchableProps}
-      accessibilityRole="button"
-      aria-label={accessibilityLabel}
-      activeOpacity={0.6}
-      style={tileStyle}
-    >
-      {content}
-    </TouchableOpacity>
+    <TouchableWithoutFeedback {...touchableProps} accessibilityRole="button" accessibilityLabel={accessibilityLabel}>
+      <View style={tileStyle}>{content}</View>
+    </TouchableWithoutFeedback>
   );
 };
 

@@ -1,7 +1,6 @@
-import { memo, type ReactNode, useCallback, useSyncExternalStore } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useSyncExternalStore } from 'react';
 import { Path } from 'react-native-svg';
 
-import { groupItems } from '../../../../entities/collections';
 import type { Status } from '../../../../entities/status';
 import { usePalette } from '../../../contexts/PaletteContext';
 import type { ChartCache } from '../../../queries/createChartCache';
@@ -13,10 +12,18 @@ const SEAT_INSET = 8;
 const buildSeatPath = ({ frame: { left, top, width, height } }: OccupiedSeat): string =>
   `M${left} ${top}h${width - SEAT_INSET}v${height - SEAT_INSET}H${left}z`;
 
-/** One path per status, so that a tap redraws a few paths of one row whatever the room's size. */
-export const OverviewRow = memo(({ cache, seats }: { cache: ChartCache; seats: OccupiedSeat[] }): ReactNode => {
+/** `statusList` holds the status of each of `seats`, joined by commas so that it compares by value. */
+const StatusPaths = memo(({ seats, statusList }: { seats: OccupiedSeat[]; statusList: string }): ReactNode => {
   const palette = usePalette();
-  const getStatus = ({ studentId }: OccupiedSeat): Status => cache.getParticipant(studentId).status;
+  const statuses = statusList.split(',') as Status[];
+  return [...new Set(statuses)].map((status) => {
+    const statusSeats = seats.filter((_, index) => statuses[index] === status);
+    return <Path key={status} d={statusSeats.map(buildSeatPath).join('')} fill={palette.status[status].marker} />;
+  });
+});
+
+/** A tap redraws one row of the map whatever the room's size, and only after the seat itself has rendered. */
+export const OverviewRow = memo(({ cache, seats }: { cache: ChartCache; seats: OccupiedSeat[] }): ReactNode => {
   const subscribe = useCallback(
     (listener: () => void) =>
       cache.subscribeToStudents(
@@ -25,9 +32,8 @@ export const OverviewRow = memo(({ cache, seats }: { cache: ChartCache; seats: O
       ),
     [cache, seats],
   );
-  useSyncExternalStore(subscribe, () => seats.map(getStatus).join());
-
-  return [...groupItems(seats, getStatus)].map(([status, statusSeats]) => (
-    <Path key={status} d={statusSeats.map(buildSeatPath).join('')} fill={palette.status[status].marker} />
-  ));
+  const statusList = useSyncExternalStore(subscribe, () =>
+    seats.map(({ studentId }) => cache.getParticipant(studentId).status).join(),
+  );
+  return <StatusPaths seats={seats} statusList={useDeferredValue(statusList)} />;
 });
