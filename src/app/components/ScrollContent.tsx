@@ -14,6 +14,8 @@ export const ScrollList = <Item,>(props: FlatListProps<Item>): ReactNode => (
   <FlatList
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
+    // A list without controls must be focusable to scroll by keyboard.
+    tabIndex={0}
     initialNumToRender={14}
     maxToRenderPerBatch={4}
     updateCellsBatchingPeriod={16}

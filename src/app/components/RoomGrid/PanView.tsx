@@ -15,7 +15,7 @@ type Props = {
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
-const SCROLL_PROPS = { scrollEventThrottle: 16, bounces: false, overScrollMode: 'never' } as const;
+const SCROLL_PROPS = { scrollEventThrottle: 16, bounces: false, overScrollMode: 'never', tabIndex: 0 } as const;
 const BOTH_AXES_STYLE = { overflow: 'scroll' } as const;
 
 /**
