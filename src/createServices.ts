@@ -22,7 +22,7 @@ import { createStandingService } from './usecases/standingService';
 import { createStudentHistoryService } from './usecases/studentHistoryService';
 import { createTemplateService } from './usecases/templateService';
 
-/** The composition root, shared by the phone entry, the dev entry and the tests. Migrates the database first. */
+/** The composition root, shared by every entry point. Migrates the database first. */
 export const createServices = async ({ sqlClient, ...clients }: Clients): Promise<Services> => {
   await prepareDatabase(sqlClient);
   const repositories = createRepositories(sqlClient);

@@ -38,7 +38,7 @@ export const Banner = ({ message, suffix, tone = 'text', action }: Props): React
             {message}
           </AppText>
           {suffix ? (
-            <AppText variant="small" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <AppText variant="small" tone={tone} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.suffix}>
               {suffix}
             </AppText>
           ) : null}
@@ -60,4 +60,5 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: 10 },
   message: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
 });
