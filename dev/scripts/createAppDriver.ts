@@ -13,7 +13,8 @@ export type AppDriver = {
   tapControl: (name: Name, role?: Role) => Promise<void>;
   tapButtons: (...names: Name[]) => Promise<void>;
   longPressButton: (name: Name) => Promise<void>;
-  dragTouch: (from: Point, to: Point) => Promise<void>;
+  /** Without a pause before the release, the drag ends in a fling, and the next tap only stops that. */
+  dragTouch: (from: Point, to: Point, options?: { pauseMs: number }) => Promise<void>;
   /** Taps the button that opens the file picker, and picks a path or in-memory content. */
   pickFile: (buttonName: Name, file: string | FileContent) => Promise<void>;
   setPanelSwitch: (label: string, option: string) => Promise<void>;
@@ -70,7 +71,7 @@ export const createAppDriver = async (page: Page): Promise<AppDriver> => {
       await page.getByRole('dialog').waitFor();
       await dispatchTouch('touchEnd');
     },
-    dragTouch: async (from, to) => {
+    dragTouch: async (from, to, options) => {
       await dispatchTouch('touchStart', from);
       for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
         const fraction = step / DRAG_STEP_COUNT;
@@ -79,6 +80,7 @@ export const createAppDriver = async (page: Page): Promise<AppDriver> => {
           y: from.y + (to.y - from.y) * fraction,
         });
       }
+      if (options) await page.waitForTimeout(options.pauseMs);
       await dispatchTouch('touchEnd');
     },
     pickFile: async (buttonName, file) => {

@@ -25,7 +25,9 @@ const openDashboard = async (app) => {
 test('dragging a status to the top makes it the first tap', async ({ app }) => {
   const findHandle = (name) => app.findControl(new RegExp(`^Reorder ${name}`), 'group');
   await findHandle('Late').tap({ trial: true });
-  await app.dragTouch(await getCenterPoint(findHandle('Late')), await getCenterPoint(findHandle('Present')));
+  await app.dragTouch(await getCenterPoint(findHandle('Late')), await getCenterPoint(findHandle('Present')), {
+    pauseMs: 300,
+  });
   await expect(findHandle('Late, position 1')).toBeVisible();
   await openChart(app);
   await app.tapSeats(1);

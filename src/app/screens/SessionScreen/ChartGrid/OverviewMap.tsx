@@ -55,6 +55,7 @@ export const OverviewMap = ({ cache, seats, roomSize, viewport, onJump }: Props)
     <View style={[styles.band, { backgroundColor: palette.raised }]}>
       <View
         accessible
+        tabIndex={0}
         role="img"
         aria-label="Overview map of the room"
         style={[styles.map, mapSize]}
